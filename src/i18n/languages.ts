@@ -1,0 +1,19 @@
+export const LANGUAGES = ["en", "ja", "zh-Hans", "zh-Hant", "es", "fr", "it"] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const LANGUAGE_PREFERENCES = ["system", ...LANGUAGES] as const;
+export type LanguagePreference = (typeof LANGUAGE_PREFERENCES)[number];
+
+const TRADITIONAL_CHINESE_SUBTAGS = ["hant", "tw", "hk", "mo"];
+
+function matchLanguage(languageTag: string): Language | undefined {
+  const [languageCode, ...subtags] = languageTag.toLowerCase().split("-");
+  if (languageCode !== "zh") return LANGUAGES.find((language) => language === languageCode);
+  // The script subtag precedes the region subtag, so zh-Hans-HK is Simplified.
+  return TRADITIONAL_CHINESE_SUBTAGS.includes(subtags[0]) ? "zh-Hant" : "zh-Hans";
+}
+
+export function resolveLanguage(preference: LanguagePreference, deviceTags: string[]): Language {
+  if (preference !== "system") return preference;
+  return deviceTags.map(matchLanguage).find(Boolean) ?? "en";
+}
