@@ -19,7 +19,7 @@ function trimHistory(entries: { timeMs: number }[]): void {
 export function createRunEngine(config: RunConfig): RunEngine {
   const thresholds = getRunThresholds(config);
   const tracker = createRunTracker(config.source, thresholds);
-  const { samples, rejections } = tracker;
+  const { samples, receivedSamples } = tracker;
   const accelerometerSamples: AccelerometerSample[] = [];
   let liveTrace: LiveTrace | undefined;
   let state: RunEngineState = { phase: "armed", isStartConditionMet: false };
@@ -28,7 +28,7 @@ export function createRunEngine(config: RunConfig): RunEngine {
     const progress = tracker.getProgress();
     if (progress.phase === "armed") return progress;
     if (progress.phase === "complete" || progress.phase === "aborted") {
-      const recording = { samples, rejections, accelerometerSamples };
+      const recording = { samples, receivedSamples, accelerometerSamples };
       return { phase: "finished", result: createRunResult(recording, progress, config) };
     }
     if (liveTrace?.startSample !== progress.startSample) {
@@ -50,7 +50,7 @@ export function createRunEngine(config: RunConfig): RunEngine {
       tracker.addSample({ ...sample, timeMs: Math.round(sample.timeMs) });
       state = deriveState();
       // The sample that ends a false start can still be rolled back, and the run with it.
-      if (wasArmed && state.phase === "armed") [samples, rejections].forEach(trimHistory);
+      if (wasArmed && state.phase === "armed") [samples, receivedSamples].forEach(trimHistory);
     },
 
     addAccelerometerSample(sample) {

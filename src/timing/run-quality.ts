@@ -19,7 +19,7 @@ const SLIP_SLOPE = { maxMps2: 1.5 * STANDARD_GRAVITY_MPS2, intervalMs: 250 };
 interface QualityInput {
   source: SourceKind;
   samples: readonly SpeedSample[];
-  rejections: readonly { timeMs: number }[];
+  rejectedSamples: readonly SpeedSample[];
   /** The raw samples that detected the start and the finish, and all between them. */
   runSamples: readonly SpeedSample[];
   /** How many samples lie inside the speed range. */
@@ -28,15 +28,18 @@ interface QualityInput {
 
 type RunQuality = Pick<RunResult, "qualityFlags" | "accuracyCm" | "fixType" | "sampleRateHz">;
 
-function isWheelSlipSuspected({ samples, rejections }: QualityInput, crossingMs: number): boolean {
-  const isNearby = ({ timeMs }: { timeMs: number }): boolean =>
+function isWheelSlipSuspected(
+  { samples, rejectedSamples }: QualityInput,
+  crossingMs: number,
+): boolean {
+  const isNearby = ({ timeMs }: SpeedSample): boolean =>
     Math.abs(timeMs - crossingMs) <= SLIP_MARGIN_MS;
   const nearby = samples.filter(isNearby);
   const isTooSteep = nearby.some((sample) => {
     const later = nearby.find(({ timeMs }) => timeMs >= sample.timeMs + SLIP_SLOPE.intervalMs);
     return later !== undefined && Math.abs(getSlopeMps2(sample, later)) > SLIP_SLOPE.maxMps2;
   });
-  return isTooSteep || rejections.some(isNearby);
+  return isTooSteep || rejectedSamples.some(isNearby);
 }
 
 /** Reports the worst accuracy and the worst fix type of the run. */

@@ -12,7 +12,7 @@ const LEAD_IN_MS = 2000;
 
 interface Recording {
   samples: readonly SpeedSample[];
-  rejections: readonly { timeMs: number }[];
+  receivedSamples: readonly SpeedSample[];
   accelerometerSamples: readonly AccelerometerSample[];
 }
 
@@ -51,6 +51,13 @@ export function createRunResult(
   const trace = createTrace(points, start);
   const durationMs = trace[trace.length - 1].tMs;
 
+  const leadInMs = Math.min(Math.round(points[0].timeMs), startSample.timeMs) - LEAD_IN_MS;
+  const validSamples = new Set(listSamplesSince(recording.samples, leadInMs));
+  const { receivedSamples } = recording;
+  const storedSamples = receivedSamples.slice(
+    receivedSamples.findIndex((sample) => validSamples.has(sample)),
+  );
+
   return {
     status: outcome.phase,
     abortReason: outcome.phase === "aborted" ? outcome.reason : null,
@@ -64,14 +71,11 @@ export function createRunResult(
     ...assessQuality({
       source: config.source,
       samples,
-      rejections: recording.rejections,
+      rejectedSamples: storedSamples.filter((sample) => !validSamples.has(sample)),
       runSamples: samples.slice(startIndex, (finishIndex ?? samples.length) + 1),
       rangeSampleCount: (finishIndex ?? samples.length) - startIndex,
     }),
     trace,
-    samples: listSamplesSince(
-      recording.samples,
-      Math.min(Math.round(points[0].timeMs), startSample.timeMs) - LEAD_IN_MS,
-    ),
+    samples: storedSamples,
   };
 }

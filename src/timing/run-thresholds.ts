@@ -1,4 +1,4 @@
-import { getDirection } from "./speed-range";
+import { getDirectionSign } from "./speed-range";
 import type { RunConfig } from "./types";
 import { convertToMps } from "./units";
 
@@ -28,7 +28,7 @@ export function getRunThresholds({ range, startThresholdKmh }: RunConfig): RunTh
   return {
     fromMps,
     toMps,
-    sign: getDirection(range) === "accel" ? 1 : -1,
+    sign: getDirectionSign(range),
     isStandingStart: fromMps === 0,
     isFullStop: toMps === 0,
     startDetectionMps: fromMps === 0 ? launchDetectionMps : fromMps,

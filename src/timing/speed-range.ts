@@ -16,6 +16,11 @@ export function getDirection(range: SpeedRange): Direction {
   return range.fromSpeed < range.toSpeed ? "accel" : "decel";
 }
 
+/** Returns 1 for acceleration and -1 for braking. */
+export function getDirectionSign(range: SpeedRange): number {
+  return getDirection(range) === "accel" ? 1 : -1;
+}
+
 /** Returns 400 km/h in `unit`, rounded down to one decimal. */
 export function getMaxSpeed(unit: SpeedUnit): number {
   return Math.floor(convertFromMps(MAX_SPEED_MPS, unit) * 10 + 1e-6) / 10;

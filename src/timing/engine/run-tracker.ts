@@ -24,8 +24,8 @@ const MAX_UNDONE_FINISH_SCORE = 0.5;
 export interface RunTracker {
   /** Valid samples since the last gap. The owner may remove old ones. */
   readonly samples: SpeedSample[];
-  /** Times of the valid samples that preceded a rejected one. The owner may remove old ones. */
-  readonly rejections: { timeMs: number }[];
+  /** `samples` with the rejected ones among them, in order of arrival. */
+  readonly receivedSamples: SpeedSample[];
   getProgress(): RunProgress;
   addSample(sample: SpeedSample): void;
   interrupt(reason: AbortReason): void;
@@ -33,22 +33,16 @@ export interface RunTracker {
 
 export function createRunTracker(source: SourceKind, thresholds: RunThresholds): RunTracker {
   const samples: SpeedSample[] = [];
-  const rejections: { timeMs: number }[] = [];
+  const receivedSamples: SpeedSample[] = [];
   let progress = INITIAL_PROGRESS;
   // An outlier shows only when the next sample arrives, so the last step can be rolled back.
   let progressBeforeLastSample = INITIAL_PROGRESS;
   let lastDelivered: SpeedSample | undefined;
   let rejectionCount = 0;
 
-  function recordRejection(): void {
-    const { timeMs } = samples[samples.length - 1];
-    if (rejections.at(-1)?.timeMs !== timeMs) rejections.push({ timeMs });
-  }
-
   function rollBackLastSample(): void {
     samples.pop();
     progress = progressBeforeLastSample;
-    recordRejection();
   }
 
   function isLastSampleFinish(): boolean {
@@ -72,7 +66,7 @@ export function createRunTracker(source: SourceKind, thresholds: RunThresholds):
     progress = interruptProgress(progress, reason);
     if (progress.phase !== "armed") return;
     samples.length = 0;
-    rejections.length = 0;
+    receivedSamples.length = 0;
   }
 
   function isAfterGap(sample: SpeedSample): boolean {
@@ -83,6 +77,7 @@ export function createRunTracker(source: SourceKind, thresholds: RunThresholds):
     if (progress.phase === "complete" || progress.phase === "aborted") return;
     rejectionCount = 0;
     samples.push(sample);
+    receivedSamples.push(sample);
     progressBeforeLastSample = progress;
     progress = advanceProgress(progress, sample, thresholds);
   }
@@ -96,9 +91,11 @@ export function createRunTracker(source: SourceKind, thresholds: RunThresholds):
     if (isAfterGap(sample)) {
       interrupt("sampleGap");
     } else if (!isPlausibleStep(samples, sample, source)) {
-      recordRejection();
       rejectionCount += 1;
-      if (rejectionCount < MAX_REJECTION_COUNT) return;
+      if (rejectionCount < MAX_REJECTION_COUNT) {
+        receivedSamples.push(sample);
+        return;
+      }
       interrupt("sampleGap");
     } else if (isLastSampleOutlier(sample)) {
       rollBackLastSample();
@@ -107,5 +104,5 @@ export function createRunTracker(source: SourceKind, thresholds: RunThresholds):
     appendSample(sample);
   }
 
-  return { samples, rejections, getProgress: () => progress, addSample, interrupt };
+  return { samples, receivedSamples, getProgress: () => progress, addSample, interrupt };
 }
