@@ -8,8 +8,8 @@ export interface Advertisement {
   rssiDbm: number | null;
 }
 
-/** "locationOff": Android 11 and older cannot scan while location services are off. */
-export type ScanFailure = "locationOff" | "scanFailed";
+/** Android 11 and older cannot scan without the location permission and location services. */
+export type ScanFailure = "locationDenied" | "locationOff" | "scanFailed";
 
 export interface ScanListener {
   onAdvertisement(advertisement: Advertisement): void;
@@ -28,7 +28,7 @@ export interface SerialLinkListener {
 
 /** A byte stream over one notifying and one writable BLE characteristic. */
 export interface SerialLink {
-  /** MTU − 3 once the link is open. */
+  /** At most MTU − 3 once the link is open. */
   getMaxWriteSize(): number;
   /** Writes at most `getMaxWriteSize()` bytes. Rejects unless the link is open and writable. */
   write(bytes: Uint8Array): Promise<void>;
