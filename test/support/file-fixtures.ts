@@ -1,12 +1,16 @@
+import { randomUUID } from "node:crypto";
 import type { Database } from "@/database/client";
 import { insertRunRecord, type RunRecord } from "@/database/queries/run-records";
 import { vehicles, type Run, type Vehicle } from "@/database/schema";
 import { createBackup } from "@/services/backup/create-backup";
 import { restoreBackup } from "@/services/backup/restore-backup";
 import { validateBackup } from "@/services/backup/validate-backup";
+import { createRunRecord } from "@/services/create-run-record";
 import type { ExportFormat } from "@/services/export/export-formats";
 import { exportRuns } from "@/services/export/export-runs";
 import type { FileTaskOptions, FileTaskResult } from "@/services/export/file-task";
+import { replaySamples } from "@/timing/replay-samples";
+import type { RunConfig, SpeedSample } from "@/timing/types";
 import { createMemoryDocument, createMemoryFileService } from "../../dev/files/memory-file-service";
 import { openMemoryDatabase } from "./memory-database";
 import { createLinearRunRecord, createVehicle } from "./run-fixtures";
@@ -27,6 +31,17 @@ export function createRunWithoutPositions(): RunRecord {
     accuracyCm: null,
   }));
   return { ...record, samples };
+}
+
+/** Returns the record that the app saves for the first run in `samples`. */
+export function recordFirstRun(samples: SpeedSample[], config: RunConfig): RunRecord {
+  const [result] = replaySamples(samples, config);
+  const startedAt = "2027-01-10T14:32:00.000Z";
+  return createRunRecord(
+    { id: randomUUID(), vehicleId: TEST_VEHICLE.id, startedAt },
+    config,
+    result,
+  );
 }
 
 export async function openDatabaseWithRuns(

@@ -89,7 +89,7 @@ const runSchema = rangeSchema
     status: z.enum(RUN_STATUSES),
     abortReason: z.enum(ABORT_REASONS).nullable(),
     durationMs: z.int().min(0),
-    uncertaintyMs: z.int().min(0).nullable(),
+    uncertaintyMs: z.number().min(0).nullable(),
     distanceM: z.number().min(0),
     peakG: z.number().min(0),
     accuracyCm: optionalNumber,

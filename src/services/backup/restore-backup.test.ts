@@ -8,12 +8,17 @@ import {
 import { getRunRecord } from "@/database/queries/run-records";
 import { getSettings, updateSettings } from "@/database/queries/settings";
 import { runs, vehicles } from "@/database/schema";
+import { DEFAULT_TIMING_SETTINGS } from "@/timing/timing-settings";
+import { GNSS_PROFILES } from "../../../dev/simulator/gnss-sensor";
+import { OBD_PROFILE } from "../../../dev/simulator/obd-sensor";
+import { createDriveForRange } from "../../../dev/simulator/range-drive";
+import { sampleDrive } from "../../../dev/simulator/sample-drive";
 import {
   createBackupText,
-  createRunWithoutPositions,
   createTestRun,
   getSuccessValue,
   openDatabaseWithRuns,
+  recordFirstRun,
   restoreContent,
   TEST_VEHICLE,
 } from "../../../test/support/file-fixtures";
@@ -89,14 +94,23 @@ describe("into a fresh install", () => {
     expect(await listRangePresets(database)).toEqual(await listRangePresets(source));
   });
 
-  test("restores an aborted run without positions", async () => {
-    const record = createRunWithoutPositions();
-    Object.assign(record.run, { status: "aborted", abortReason: "sampleGap", uncertaintyMs: null });
+  test.each([
+    ["internal", GNSS_PROFILES.phone],
+    ["rtk", GNSS_PROFILES.rtk],
+    ["obd", OBD_PROFILE],
+  ] as const)("restores the complete and aborted runs that %s records", async (source, profile) => {
+    const range = { fromSpeed: 0, toSpeed: 100, unit: "kmh" } as const;
+    const config = { ...DEFAULT_TIMING_SETTINGS, range, source, rolloutFt: 1 };
+    const samples = sampleDrive(createDriveForRange(range, { seed: 1 }), profile, 1);
+    const interruptedSamples = samples.filter((sample) => sample.timeMs < 6000);
+    const records = [recordFirstRun(samples, config), recordFirstRun(interruptedSamples, config)];
+    const sourceDatabase = await openDatabaseWithRuns(records);
     const database = await openMemoryDatabase();
 
-    await restoreContent(database, await createBackupText(await openDatabaseWithRuns([record])));
+    await restoreContent(database, await createBackupText(sourceDatabase));
 
-    expect(await getRunRecord(database, record.run.id)).toEqual(record);
+    expect(records.map(({ run }) => run.status)).toEqual(["complete", "aborted"]);
+    expect(await dumpTables(database)).toEqual(await dumpTables(sourceDatabase));
   });
 
   test("restores a 10-minute run at 100 Hz with numbers of maximum length", async () => {
