@@ -21,7 +21,7 @@ import { SPEED_UNITS } from "@/timing/units";
 export const BACKUP_FORMAT = "splitline-backup";
 export const BACKUP_VERSION = 1;
 
-/** A 10-minute run at 100 Hz, with every number at its longest, takes about 23 million. */
+/** A 10-minute run at 100 Hz, with every number at its longest, takes about 24 million. */
 export const MAX_RECORD_LENGTH = 32_000_000;
 
 const MAX_VEHICLE_NAME_LENGTH = 40;
