@@ -15,6 +15,12 @@ const FONTS = [
   { name: "DM Mono", packageName: "@expo-google-fonts/dm-mono" },
 ];
 
+/** For packages that ship no license file: a package that ships the same standard text. */
+const STANDARD_TEXT_DIRECTORIES: Partial<Record<string, string>> = {
+  MIT: "node_modules/react",
+  "Apache-2.0": "node_modules/typescript",
+};
+
 interface Notice {
   name: string;
   version: string;
@@ -48,6 +54,14 @@ function readNotice(packageDirectory: string, licenseFilePattern: RegExp): Notic
   };
 }
 
+function readPackageNotice(packageDirectory: string): Notice {
+  const notice = readNotice(packageDirectory, LICENSE_FILE_PATTERN);
+  if (notice.text) return notice;
+  const textDirectory = STANDARD_TEXT_DIRECTORIES[notice.license];
+  if (!textDirectory) throw new Error(`No text for license ${notice.license} of ${notice.name}`);
+  return { ...notice, text: readNotice(textDirectory, LICENSE_FILE_PATTERN).text };
+}
+
 /** Returns the direct dependencies and every package with code in a release bundle. */
 async function listPackageDirectories(): Promise<string[]> {
   const bundledDirectories = (await exportProductionBundles())
@@ -64,14 +78,16 @@ export async function writeLicenses(outputPath: string): Promise<void> {
     license: "OFL-1.1",
   }));
   const packageNotices = (await listPackageDirectories())
-    .map((directory) => readNotice(directory, LICENSE_FILE_PATTERN))
+    .map(readPackageNotice)
     .sort((first, second) => first.name.localeCompare(second.name, "en"));
-  const notices = [...fontNotices, ...packageNotices];
+  // A package that is installed in several versions is listed once.
+  const noticesByName = new Map(packageNotices.map((notice) => [notice.name, notice]));
+  const notices = [...fontNotices, ...noticesByName.values()];
 
-  const texts = [...new Set(notices.map(({ text }) => text).filter(Boolean))];
+  const texts = [...new Set(notices.map(({ text }) => text))];
   const packages = notices.map(({ text, ...notice }) => ({
     ...notice,
-    textIndex: text ? texts.indexOf(text) : null,
+    textIndex: texts.indexOf(text),
   }));
   await writeFile(
     outputPath,
