@@ -5,6 +5,7 @@ import { createSensorManager } from "@/services/sensors/sensor-manager";
 import type { SensorConnection } from "@/services/sensors/types";
 import { createSensorStore } from "@/store/sensor-store";
 import type { SpeedSample } from "@/timing/types";
+import { createFakeSecureStore } from "../../dev/fake-secure-store";
 import { createFakeSensorSource } from "../../dev/FakeSensorSource";
 import { openMemoryDatabase } from "./memory-database";
 
@@ -30,14 +31,14 @@ export async function startSensorHarness(connection?: SqlConnection) {
     isNoiseEnabled: false,
   });
   const store = createSensorStore();
-  const onBeforeForget = jest.fn(async (_sensorId: string) => undefined);
+  const secureStore = createFakeSecureStore();
   const manager = createSensorManager({
     sensorSource,
     database,
     clock,
     store,
     createId: randomUUID,
-    onBeforeForget,
+    secureStore,
   });
   await manager.start();
 
@@ -72,7 +73,7 @@ export async function startSensorHarness(connection?: SqlConnection) {
     sensorSource,
     store,
     manager,
-    onBeforeForget,
+    secureStore,
     pairDevice,
     getConnection,
     recordSamples,

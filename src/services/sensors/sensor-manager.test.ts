@@ -6,6 +6,7 @@ import {
   CONNECT_DURATION_MS,
   startSensorHarness,
 } from "../../../test/support/sensor-harness";
+import { saveNtripSettings } from "../ntrip/ntrip-settings";
 import { SCAN_DURATION_MS } from "./sensor-scanner";
 
 const { obd, gnss, rtk, raceBox } = FAKE_DEVICES;
@@ -195,9 +196,27 @@ describe("paired sensors", () => {
     expect(jest.getTimerCount()).toBe(0);
   });
 
+  test("forgetting a sensor deletes its NTRIP password", async () => {
+    const { manager, database, secureStore, pairDevice } = await startSensorHarness();
+    const sensorId = await pairDevice(rtk);
+    const config = {
+      host: "caster.test",
+      port: 2101,
+      mountpoint: "BASE",
+      username: "driver",
+      enabled: true,
+      isPositionUploadEnabled: false,
+    };
+    await saveNtripSettings({ database, secureStore }, sensorId, { config, password: "secret" });
+
+    await manager.forget(sensorId);
+
+    expect(secureStore.listKeys()).toEqual([]);
+  });
+
   test("keeps a sensor whose password could not be deleted", async () => {
-    const { manager, database, onBeforeForget, pairDevice } = await startSensorHarness();
-    onBeforeForget.mockRejectedValue(new Error("Keychain is locked."));
+    const { manager, database, secureStore, pairDevice } = await startSensorHarness();
+    jest.spyOn(secureStore, "deleteItem").mockRejectedValue(new Error("Keychain is locked."));
 
     await expect(manager.forget(await pairDevice(rtk))).rejects.toThrow("Keychain");
 

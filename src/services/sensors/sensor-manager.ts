@@ -8,7 +8,9 @@ import {
 import type { Sensor } from "@/database/schema";
 import type { SensorStore } from "@/store/sensor-store";
 import type { BluetoothState, SensorSource } from "../device/bluetooth";
+import type { SecureStore } from "../device/secure-store";
 import type { Clock, Unsubscribe } from "../device/system";
+import { deleteNtripSettings } from "../ntrip/ntrip-settings";
 import { createSensorPairer, type SensorPairer } from "./sensor-pairer";
 import { createSensorRegistry } from "./sensor-registry";
 import { createSensorScanner } from "./sensor-scanner";
@@ -17,14 +19,13 @@ import type { SensorKind } from "./types";
 interface SensorManagerOptions {
   sensorSource: SensorSource;
   database: Database;
+  secureStore: SecureStore;
   clock: Clock;
   store: SensorStore;
   createId(): string;
-  /** Deletes what the database does not hold for a sensor: its NTRIP password. */
-  onBeforeForget(sensorId: string): Promise<void>;
 }
 
-/** Methods that write to the database reject if the write fails, and then change nothing. */
+/** Methods that write to the database reject if the write fails. */
 export interface SensorManager {
   /** Loads the paired sensors and connects them. Without any, Bluetooth is not touched. */
   start(): Promise<void>;
@@ -39,6 +40,7 @@ export interface SensorManager {
   cancelPairing(): void;
   connect(sensorId: string): void;
   disconnect(sensorId: string): void;
+  /** Also deletes the sensor's NTRIP settings and password. */
   forget(sensorId: string): Promise<void>;
   /** Null leaves no sensor preferred. */
   setPreferred(sensorId: string | null): Promise<void>;
@@ -47,7 +49,7 @@ export interface SensorManager {
 }
 
 export function createSensorManager(options: SensorManagerOptions): SensorManager {
-  const { sensorSource, database, clock, store, createId } = options;
+  const { sensorSource, database, secureStore, clock, store, createId } = options;
   const registry = createSensorRegistry({ sensorSource, clock, store, onKindConfirmed });
   const scanner = createSensorScanner(sensorSource, store);
   const pairer = createSensorPairer({ database, clock, store, registry, createId });
@@ -115,7 +117,7 @@ export function createSensorManager(options: SensorManagerOptions): SensorManage
     connect: (sensorId) => registry.supervisors.get(sensorId)?.connect(),
     disconnect: (sensorId) => registry.supervisors.get(sensorId)?.disconnect(),
     async forget(sensorId) {
-      await options.onBeforeForget(sensorId);
+      await deleteNtripSettings({ database, secureStore }, sensorId);
       await deleteSensor(database, sensorId);
       registry.removeSensor(sensorId);
     },
