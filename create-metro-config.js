@@ -9,8 +9,7 @@ module.exports = function createMetroConfig(projectRoot) {
   config.resolver.assetExts.push("wasm");
   return withNativeWind(config, {
     input: path.join(__dirname, "src/global.css"),
-    configPath: path.join(__dirname, "tailwind.config.js"),
-    typescriptEnvPath: path.join(__dirname, "nativewind-env.d.ts"),
+    configPath: path.join(__dirname, "tailwind.config.ts"),
     disableTypeScriptGeneration: true,
     inlineRem: 16,
   });

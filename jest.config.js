@@ -15,6 +15,7 @@ const transformIgnorePatterns = [
   "/node_modules/react-native-reanimated/plugin/",
   "/node_modules/@react-native/babel-preset/",
 ];
+const MJS_TRANSFORM = { "\\.mjs$": "babel-jest" };
 const SOURCE_ALIAS = { "^@/(.*)$": "<rootDir>/src/$1" };
 
 /** `*.test.ts` files: pure modules, services on sql.js, and loopback sockets. */
@@ -22,6 +23,7 @@ const nodeProject = {
   displayName: "node",
   testEnvironment: "node",
   testMatch: ["<rootDir>/**/*.test.ts"],
+  transform: { "\\.[jt]s$": "babel-jest", ...MJS_TRANSFORM },
   transformIgnorePatterns,
   moduleNameMapper: SOURCE_ALIAS,
 };
@@ -32,7 +34,9 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ["<rootDir>/**/*.test.tsx"],
+    globalSetup: "<rootDir>/test/support/compile-styles.js",
     setupFiles: ["<rootDir>/test/support/setup.js"],
+    transform: MJS_TRANSFORM,
     transformIgnorePatterns,
     moduleNameMapper: {
       "\\.css$": "<rootDir>/test/support/inject-styles.js",

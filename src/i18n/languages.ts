@@ -17,3 +17,8 @@ export function resolveLanguage(preference: LanguagePreference, deviceTags: stri
   if (preference !== "system") return preference;
   return deviceTags.map(matchLanguage).find(Boolean) ?? "en";
 }
+
+/** Prefers the device's regional variant of `language`, so en-GB gets its own dates and times. */
+export function resolveFormatLocale(language: Language, deviceTags: string[]): string {
+  return deviceTags.find((languageTag) => matchLanguage(languageTag) === language) ?? language;
+}

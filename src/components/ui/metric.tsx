@@ -1,0 +1,83 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Quantity } from "@/i18n/formatter";
+import type { ColorToken } from "@/theme/tokens";
+import { Card } from "./card";
+import { Text } from "./text";
+
+const MISSING_VALUE = "–";
+
+interface MetricProps {
+  label: string;
+  /** Null shows a dash. */
+  quantity: Quantity | null;
+  tone?: ColorToken;
+}
+
+/** A centered value and unit above a small label. It shares a `MetricRow` equally. */
+export function Metric({ label, quantity, tone }: MetricProps): ReactNode {
+  return (
+    <View accessible className="flex-1 items-center gap-0.5">
+      <Text
+        variant="metric"
+        tone={quantity ? tone : "label"}
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {quantity?.value ?? MISSING_VALUE}
+        {quantity?.unit ? (
+          <Text
+            variant="caption"
+            weight="semibold"
+            maxFontSizeMultiplier={1.4}
+          >{`\u2009${quantity.unit}`}</Text>
+        ) : null}
+      </Text>
+      <Text variant="overline" className="text-center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function MetricCard(props: MetricProps): ReactNode {
+  return (
+    <Card className="flex-1 flex-row px-1.5 py-3">
+      <Metric {...props} />
+    </Card>
+  );
+}
+
+export function MetricRow({ children }: { children: ReactNode }): ReactNode {
+  return <View className="flex-row gap-2.5">{children}</View>;
+}
+
+interface FigureProps {
+  quantity: Quantity | null;
+  fontSize?: number;
+  tone?: ColorToken;
+  testID?: string;
+}
+
+/** A screen's main value, with its unit on the baseline. */
+export function Figure({ quantity, fontSize = 64, tone, testID }: FigureProps): ReactNode {
+  return (
+    <View accessible className="flex-row items-baseline gap-2">
+      <Text
+        testID={testID}
+        variant="figure"
+        tone={quantity ? tone : "label"}
+        isTabular
+        style={{ fontSize, lineHeight: Math.round(fontSize * 1.16) }}
+      >
+        {quantity?.value ?? MISSING_VALUE}
+      </Text>
+      {quantity?.unit ? (
+        <Text variant="title" weight="semibold" tone="secondary">
+          {quantity.unit}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import core from "./core.json";
+import detail from "./detail.json";
+import results from "./results.json";
+import sensors from "./sensors.json";
+import settings from "./settings.json";
+
+export const en = { ...core, ...detail, ...results, ...sensors, ...settings };
