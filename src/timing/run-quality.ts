@@ -42,6 +42,10 @@ function isWheelSlipSuspected(
   return isTooSteep || rejectedSamples.some(isNearby);
 }
 
+export function isAccuracyPoor(accuracyCm: number): boolean {
+  return accuracyCm > MAX_ACCURACY_CM;
+}
+
 /** Reports the worst accuracy and the worst fix type of the run. */
 export function assessQuality(input: QualityInput): RunQuality {
   const { source, samples, runSamples, rangeSampleCount } = input;
@@ -49,7 +53,7 @@ export function assessQuality(input: QualityInput): RunQuality {
   const crossings = [runSamples[0], runSamples[runSamples.length - 1]];
 
   const qualityFlags: QualityFlag[] = [];
-  if (accuracyCm !== null && accuracyCm > MAX_ACCURACY_CM) qualityFlags.push("poorAccuracy");
+  if (accuracyCm !== null && isAccuracyPoor(accuracyCm)) qualityFlags.push("poorAccuracy");
   if (rangeSampleCount < MIN_SAMPLE_COUNT) qualityFlags.push("fewSamples");
   if (source === "obd" && crossings.some(({ timeMs }) => isWheelSlipSuspected(input, timeMs))) {
     qualityFlags.push("wheelSlip");

@@ -8,10 +8,10 @@ module.exports = async function compileStyles() {
   const tailwindcss = require("tailwindcss");
   const { cssToReactNativeRuntime } = require("react-native-css-interop/dist/css-to-rn");
   const { cssToReactNativeRuntimeOptions } = require("nativewind/dist/metro/common");
-  const inputPath = path.join(__dirname, "../src/global.css");
-  const outputPath = path.join(__dirname, "../.expo/jest-styles.json");
+  const inputPath = path.join(__dirname, "../../src/global.css");
+  const outputPath = path.join(__dirname, "../../.expo/jest-styles.json");
   const { css } = await postcss([
-    tailwindcss(path.join(__dirname, "../tailwind.config.js")),
+    tailwindcss(path.join(__dirname, "../../tailwind.config.ts")),
   ]).process(fs.readFileSync(inputPath, "utf8"), { from: inputPath });
   fs.mkdirSync(path.dirname(outputPath), { recursive: true });
   fs.writeFileSync(

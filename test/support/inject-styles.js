@@ -1,5 +1,5 @@
 // Jest replacement for the global.css import. NativeWind skips component registration when NODE_ENV is "test".
 require("react-native-css-interop/dist/runtime/components");
 require("react-native-css-interop/dist/runtime/native/styles").injectData(
-  require("../.expo/jest-styles.json"),
+  require("../../.expo/jest-styles.json"),
 );

@@ -1,13 +1,14 @@
 import { eq, sql } from "drizzle-orm";
-import { getDirection, type SpeedRange } from "@/timing/speed-range";
+import { getDirection, isSameRange, type SpeedRange } from "@/timing/speed-range";
 import type { Database } from "../client";
 import { appSettings, rangePresets, type RangePreset } from "../schema";
 
 export const MAX_PRESET_COUNT = 20;
 
 export function createRangePreset(id: string, range: SpeedRange): RangePreset {
-  const label = `${range.fromSpeed}–${range.toSpeed} ${range.unit === "kmh" ? "km/h" : "mph"}`;
-  return { id, ...range, direction: getDirection(range), label };
+  const { fromSpeed, toSpeed, unit } = range;
+  const label = `${fromSpeed}–${toSpeed} ${unit === "kmh" ? "km/h" : "mph"}`;
+  return { id, fromSpeed, toSpeed, unit, direction: getDirection(range), label };
 }
 
 /** Returns the presets in the order they were added. */
@@ -18,11 +19,22 @@ export function listRangePresets(database: Database): Promise<RangePreset[]> {
     .orderBy(sql`rowid`);
 }
 
-export async function insertActivePreset(database: Database, preset: RangePreset): Promise<void> {
-  await database.batch([
-    database.insert(rangePresets).values(preset),
-    database.update(appSettings).set({ activeRangeId: preset.id }),
-  ]);
+/** Selects the preset for `range`. A new range is saved as `newId` if the preset limit allows. */
+export async function activateRange(
+  database: Database,
+  range: SpeedRange,
+  newId: string,
+): Promise<void> {
+  const presets = await listRangePresets(database);
+  const savedPreset = presets.find((preset) => isSameRange(preset, range));
+  if (savedPreset) {
+    await database.update(appSettings).set({ activeRangeId: savedPreset.id });
+  } else if (presets.length < MAX_PRESET_COUNT) {
+    await database.batch([
+      database.insert(rangePresets).values(createRangePreset(newId, range)),
+      database.update(appSettings).set({ activeRangeId: newId }),
+    ]);
+  }
 }
 
 export async function deleteRangePreset(database: Database, id: string): Promise<void> {

@@ -8,7 +8,7 @@ export interface LocationProvider {
   /** Shows the system prompt, if the system still allows it. */
   requestAccess(): Promise<LocationAccess>;
   /** A fix's `timeMs` is its epoch timestamp. Fixes without a speed are not reported. */
-  watchFixes(onFix: (fix: SpeedSample) => void, onError: (error: Error) => void): Unsubscribe;
+  watchFixes(onFix: (fix: SpeedSample) => void, onError: () => void): Unsubscribe;
 }
 
 export interface Accelerometer {

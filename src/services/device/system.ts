@@ -18,3 +18,13 @@ export interface DeviceLocale {
 
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+export interface SystemServices {
+  getLocale(): DeviceLocale;
+  /** Makes native controls, such as the keyboard and pickers, follow the app's theme. */
+  applyTheme(theme: ThemePreference): void;
+  /** Opens this app's page in the system settings. */
+  openAppSettings(): void;
+  /** Opens the location services switch, or the closest page that the platform allows. */
+  openLocationSettings(): void;
+}

@@ -1,0 +1,42 @@
+import Eye from "lucide-react-native/icons/eye";
+import Flag from "lucide-react-native/icons/flag";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Dialog } from "@/components/ui/dialog";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+
+const SAFETY_RULES = [
+  { icon: Flag, textKey: "safety.closedCourse" },
+  { icon: Smartphone, textKey: "safety.mountedPhone" },
+  { icon: Eye, textKey: "safety.handsFree" },
+] as const;
+
+interface SafetyDialogProps {
+  onAccept(): void;
+  onCancel(): void;
+}
+
+export function SafetyDialog({ onAccept, onCancel }: SafetyDialogProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      icon={ShieldCheck}
+      title={t("safety.title")}
+      confirm={{ label: t("safety.accept"), onPress: onAccept }}
+      onCancel={onCancel}
+    >
+      {SAFETY_RULES.map(({ icon, textKey }) => (
+        <View key={textKey} className="flex-row gap-3">
+          <Icon icon={icon} tone="accent" />
+          <Text tone="secondary" className="flex-1">
+            {t(textKey)}
+          </Text>
+        </View>
+      ))}
+    </Dialog>
+  );
+}

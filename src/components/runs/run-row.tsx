@@ -1,0 +1,75 @@
+import { router } from "expo-router";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Sparkline } from "@/components/charts/sparkline";
+import { Badge } from "@/components/ui/badge";
+import { Icon } from "@/components/ui/icon";
+import { ListRow, type ListRowProps } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
+import type { Run } from "@/database/schema";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useLayout } from "@/hooks/use-layout";
+import { DIRECTION_STYLES } from "./direction-style";
+import { joinDetails } from "./join-details";
+
+interface RunRowProps extends Partial<ListRowProps> {
+  run: Run & { isBest?: boolean };
+  /** Omits the day, for a list that is grouped by day. */
+  isDayHidden?: boolean;
+  vehicleName?: string;
+}
+
+/** Opens Run detail unless `onPress` is given. */
+export function RunRow({ run, isDayHidden, vehicleName, ...rowProps }: RunRowProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { isCompact } = useLayout();
+  const isComplete = run.status === "complete";
+  const rangeLabel = formatter.formatRange(run);
+  const subtitle = joinDetails([
+    run.name && rangeLabel,
+    vehicleName,
+    isComplete &&
+      run.direction === "decel" &&
+      formatter.formatQuantity(formatter.getDistance(run.distanceM)),
+    isDayHidden ? formatter.formatTime(run.startedAt) : formatter.formatDayAndTime(run.startedAt),
+    run.abortReason ? t(`abortReasons.${run.abortReason}`) : t(`sources.${run.source}`),
+  ]);
+
+  return (
+    <ListRow
+      title={run.name ?? rangeLabel}
+      subtitle={subtitle}
+      onPress={() => router.navigate(`/run/${run.id}`)}
+      leading={
+        !isCompact && (
+          <Sparkline
+            values={run.sparkline}
+            tone={isComplete ? DIRECTION_STYLES[run.direction].tone : "label"}
+          />
+        )
+      }
+      badges={
+        <>
+          {run.isBest && <Badge label={t("run.best")} tone="warning" />}
+          {!isComplete && <Badge label={t("run.aborted")} tone="destructive" />}
+          {isComplete && run.qualityFlags.length > 0 && (
+            <View accessible role="img" aria-label={t("run.flagged")}>
+              <Icon icon={TriangleAlert} tone="warning" size={15} />
+            </View>
+          )}
+        </>
+      }
+      trailing={
+        isComplete && (
+          <Text variant="title" isTabular>
+            {formatter.formatQuantity(formatter.getDuration(run.durationMs))}
+          </Text>
+        )
+      }
+      {...rowProps}
+    />
+  );
+}

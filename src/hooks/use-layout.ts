@@ -1,0 +1,27 @@
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from "@/theme/tokens";
+
+interface Layout {
+  /** Width of a card in the content column. */
+  contentWidth: number;
+  fontScale: number;
+  isLandscape: boolean;
+  /** True on a narrow phone or with large text, where rows should drop decoration or stack. */
+  isCompact: boolean;
+}
+
+const MIN_REGULAR_CONTENT_WIDTH = 320;
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const contentWidth =
+    Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING;
+  return {
+    contentWidth,
+    fontScale,
+    isLandscape: width > height,
+    isCompact: contentWidth / fontScale < MIN_REGULAR_CONTENT_WIDTH,
+  };
+}

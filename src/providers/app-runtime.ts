@@ -1,0 +1,98 @@
+import { QueryClient } from "@tanstack/react-query";
+import type { Database } from "@/database/client";
+import { insertRunRecord } from "@/database/queries/run-records";
+import { seedDatabase } from "@/database/seed";
+import type { DeviceServices } from "@/services/device-services";
+import type { Unsubscribe } from "@/services/device/system";
+import { createPhoneGps, type PhoneGps } from "@/services/phone-gps";
+import { startRunFeedback } from "@/services/recorder/run-feedback";
+import { createRunRecorder, type RunRecorder } from "@/services/recorder/run-recorder";
+import { createSensorManager, type SensorManager } from "@/services/sensors/sensor-manager";
+import { createCompareStore, type CompareStore } from "@/store/compare-store";
+import { createPhoneGpsStore, type PhoneGpsStore } from "@/store/phone-gps-store";
+import { createRunStore, type RunStore } from "@/store/run-store";
+import { createSensorStore, type SensorStore } from "@/store/sensor-store";
+import { createToastStore, type ToastStore } from "@/store/toast-store";
+import { preloadQueries } from "./preloaded-queries";
+
+/** The stores and long-lived services of one mounted app. */
+export interface AppRuntime {
+  database: Database;
+  queryClient: QueryClient;
+  toastStore: ToastStore;
+  compareStore: CompareStore;
+  phoneGpsStore: PhoneGpsStore;
+  phoneGps: PhoneGps;
+  sensorStore: SensorStore;
+  sensorManager: SensorManager;
+  runStore: RunStore;
+  recorder: RunRecorder;
+  /** Starts the background work. The returned function stops all of it. */
+  start(): Unsubscribe;
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // The data is local: it is available offline and changes only through this app's writes.
+      queries: { networkMode: "always", staleTime: Infinity, gcTime: 60_000, retry: false },
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+}
+
+export async function createAppRuntime(services: DeviceServices): Promise<AppRuntime> {
+  const database = await services.openDatabase();
+  await seedDatabase(database, {
+    regionCode: services.system.getLocale().regionCode,
+    createId: services.createId,
+  });
+
+  const queryClient = createQueryClient();
+  const phoneGpsStore = createPhoneGpsStore();
+  const phoneGps = createPhoneGps(services, phoneGpsStore);
+  await Promise.all([preloadQueries(queryClient, database), phoneGps.refreshStatus()]);
+
+  const sensorStore = createSensorStore();
+  const sensorManager = createSensorManager({ ...services, database, store: sensorStore });
+
+  const runStore = createRunStore();
+  const recorder = createRunRecorder({
+    services,
+    store: runStore,
+    async saveRecord(record) {
+      await insertRunRecord(database, record);
+      await queryClient.invalidateQueries();
+    },
+  });
+
+  function start(): Unsubscribe {
+    void sensorManager.start();
+    const stopFeedback = startRunFeedback(services, runStore);
+    // The user may have changed the permission in the system settings.
+    const stopLifecycle = services.appLifecycle.subscribe((state) => {
+      if (state === "active") void phoneGps.refreshStatus();
+    });
+    return () => {
+      recorder.reset();
+      sensorManager.dispose();
+      stopFeedback();
+      stopLifecycle();
+      queryClient.clear();
+    };
+  }
+
+  return {
+    database,
+    queryClient,
+    toastStore: createToastStore(),
+    compareStore: createCompareStore(),
+    phoneGpsStore,
+    phoneGps,
+    sensorStore,
+    sensorManager,
+    runStore,
+    recorder,
+    start,
+  };
+}

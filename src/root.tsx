@@ -1,0 +1,13 @@
+import { ExpoRoot } from "expo-router";
+import type { ReactNode } from "react";
+import { DeviceServicesContext, type DeviceServices } from "@/services/device-services";
+
+const routeContext = require.context("../app", true, /\.tsx$/);
+
+export function AppRoot({ services }: { services: DeviceServices }): ReactNode {
+  return (
+    <DeviceServicesContext value={services}>
+      <ExpoRoot context={routeContext} />
+    </DeviceServicesContext>
+  );
+}

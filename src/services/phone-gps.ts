@@ -1,0 +1,80 @@
+import type { PhoneGpsStatus, PhoneGpsStore } from "@/store/phone-gps-store";
+import type { SpeedSample } from "@/timing/types";
+import type { DeviceServices } from "./device-services";
+import type { LocationAccess } from "./device/location";
+import type { Unsubscribe } from "./device/system";
+import type { SpeedSource, SpeedSourceListener } from "./speed-source";
+
+/** A watcher can begin with a cached fix. One that is older than this is not the current speed. */
+const MAX_FIRST_FIX_AGE_MS = 2000;
+
+export interface PhoneGps {
+  /** The GPS runs only while this source has a listener and access is granted. */
+  source: SpeedSource;
+  /** Reads the permission again, and restarts a failed watcher. */
+  refreshStatus(): Promise<void>;
+  requestAccess(): Promise<PhoneGpsStatus>;
+}
+
+export function createPhoneGps(
+  { location, clock }: Pick<DeviceServices, "location" | "clock">,
+  store: PhoneGpsStore,
+): PhoneGps {
+  const listeners = new Set<SpeedSourceListener>();
+  let stopWatcher: Unsubscribe | null = null;
+
+  function startWatcher(): Unsubscribe {
+    let isFirstFix = true;
+    function handleFix(fix: SpeedSample): void {
+      const isCached = isFirstFix && clock.getEpochMs() - fix.timeMs > MAX_FIRST_FIX_AGE_MS;
+      isFirstFix = false;
+      if (!isCached) [...listeners].forEach((listener) => listener.onSample(fix));
+    }
+    return location.watchFixes(handleFix, () => void handleWatcherError());
+  }
+
+  function updateWatcher(): void {
+    if (listeners.size > 0 && store.getState().status === "granted") {
+      stopWatcher ??= startWatcher();
+    } else {
+      stopWatcher?.();
+      stopWatcher = null;
+    }
+  }
+
+  function setStatus(status: PhoneGpsStatus): void {
+    store.setState({ status });
+    updateWatcher();
+    if (status !== "granted") [...listeners].forEach((listener) => listener.onDisconnect());
+  }
+
+  function readStatus(access: Promise<LocationAccess>): Promise<PhoneGpsStatus> {
+    return access.catch(() => "failed");
+  }
+
+  async function handleWatcherError(): Promise<void> {
+    // A revoked permission or disabled service explains the error better than "failed" does.
+    const status = await readStatus(location.getAccess());
+    setStatus(status === "granted" ? "failed" : status);
+  }
+
+  return {
+    source: {
+      kind: "internal",
+      subscribe(listener) {
+        listeners.add(listener);
+        updateWatcher();
+        return () => {
+          listeners.delete(listener);
+          updateWatcher();
+        };
+      },
+    },
+    refreshStatus: async () => setStatus(await readStatus(location.getAccess())),
+    async requestAccess() {
+      const status = await readStatus(location.requestAccess());
+      setStatus(status);
+      return status;
+    },
+  };
+}
