@@ -1,6 +1,8 @@
 import type { RunProgress } from "./engine/run-progress";
 import { cropPoints } from "./estimation/run-estimate";
 import { estimateFromSamples } from "./estimation/sample-estimate";
+import { getUncertaintyMs } from "./estimation/uncertainty";
+import { refineWithAccelerometer } from "./fusion/fused-estimate";
 import { getPeakG } from "./g-curve";
 import type { SpeedPoint } from "./numerics/speed-line";
 import { findRolloutPoint } from "./rollout";
@@ -43,7 +45,17 @@ export function createRunResult(
   const samples = listSamplesSince(recording.samples, startSample.timeMs - LEAD_IN_MS);
   const startIndex = samples.indexOf(startSample);
   const finishIndex = outcome.phase === "complete" ? samples.indexOf(outcome.finishSample) : null;
-  const { points } = estimateFromSamples({ samples, startIndex, finishIndex }, config);
+  const sampleEstimate = estimateFromSamples({ samples, startIndex, finishIndex }, config);
+  const fusedEstimate =
+    outcome.phase === "complete"
+      ? refineWithAccelerometer(
+          sampleEstimate,
+          recording.samples,
+          recording.accelerometerSamples,
+          config,
+        )
+      : null;
+  const { points, sigmaMs } = fusedEstimate ?? sampleEstimate;
 
   const hasRollout = config.range.fromSpeed === 0 && config.rolloutFt > 0;
   const rolloutPoint = hasRollout ? findRolloutPoint(points, config.rolloutFt) : null;
@@ -65,9 +77,9 @@ export function createRunResult(
     durationMs,
     distanceM: getDistanceM(trace, 0, durationMs),
     peakG: getPeakG(trace),
-    uncertaintyMs: null,
+    uncertaintyMs: outcome.phase === "complete" ? getUncertaintyMs(sigmaMs) : null,
     rolloutFt: rolloutPoint ? config.rolloutFt : 0,
-    isAccelerometerUsed: false,
+    isAccelerometerUsed: fusedEstimate !== null,
     ...assessQuality({
       source: config.source,
       samples,

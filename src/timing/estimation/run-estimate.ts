@@ -4,6 +4,8 @@ import type { SpeedPoint } from "../numerics/speed-line";
 export interface RunEstimate {
   /** From the start crossing or launch to the finish, with increasing times. */
   points: SpeedPoint[];
+  /** Standard deviation of the run's duration. */
+  sigmaMs: number;
 }
 
 /** Returns `first`, the points of `curve` that lie at least 1 ms inside the two, and `last`. */

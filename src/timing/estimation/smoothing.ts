@@ -1,26 +1,35 @@
-import { fitPolynomial } from "../numerics/polynomial-fit";
+import { fitAdaptively } from "../numerics/adaptive-fit";
 import type { SpeedPoint } from "../numerics/speed-line";
 import type { RunConfig } from "../types";
 
-/** OBD gets a wider window because its whole km/h steps are coarser than GNSS noise. */
-const HALF_WIDTH_MS_PER_LEVEL = { obd: 180, gnss: 115 };
-/** A quadratic passes through three points, so it smooths only with more. */
-const MIN_POINT_COUNT = 4;
+/** OBD gets wider windows because its whole km/h steps are coarser than GNSS noise. */
+const HALF_WIDTHS_MS_PER_LEVEL = { gnss: [70, 125, 230], obd: [100, 180, 320] };
 
-export function getSmoothingHalfWidthMs({ source, smoothing }: RunConfig): number {
-  return smoothing * HALF_WIDTH_MS_PER_LEVEL[source === "obd" ? "obd" : "gnss"];
+export interface SmoothedPoint extends SpeedPoint {
+  /** Standard deviation of `speedMps`. */
+  sigmaMps: number;
 }
 
-/** Local quadratic regression. Its window is centered on each point, so it adds no delay. */
-export function smoothPoints(points: readonly SpeedPoint[], halfWidthMs: number): SpeedPoint[] {
-  const getWeight = (offsetMs: number): number => 1 - (offsetMs / halfWidthMs) ** 2;
+/**
+ * Local quadratic regression. Its windows are centered on each point, so it adds no delay. A point
+ * with too few neighbors, as at level 0 or at 1 Hz, keeps its speed.
+ */
+export function smoothPoints(
+  points: readonly SpeedPoint[],
+  { source, smoothing }: Pick<RunConfig, "source" | "smoothing">,
+  noiseMps: number,
+): SmoothedPoint[] {
+  const halfWidthsMs = HALF_WIDTHS_MS_PER_LEVEL[source === "obd" ? "obd" : "gnss"].map(
+    (halfWidthMs) => halfWidthMs * smoothing,
+  );
+  const widestMs = Math.max(...halfWidthsMs);
   let [firstIndex, endIndex] = [0, 0];
-  return points.map(({ timeMs, speedMps }, index) => {
-    while (firstIndex < index && points[firstIndex].timeMs <= timeMs - halfWidthMs) firstIndex += 1;
-    while (points[endIndex]?.timeMs < timeMs + halfWidthMs) endIndex += 1;
-    if (endIndex - firstIndex < MIN_POINT_COUNT) return { timeMs, speedMps };
+  return points.map(({ timeMs, speedMps }) => {
+    while (points[firstIndex].timeMs < timeMs - widestMs) firstIndex += 1;
+    while (points[endIndex]?.timeMs < timeMs + widestMs) endIndex += 1;
     const window = points.slice(firstIndex, endIndex);
-    const [fittedMps] = fitPolynomial(window, { degree: 2, originMs: timeMs, getWeight });
-    return { timeMs, speedMps: Math.max(0, fittedMps) };
+    const fit = fitAdaptively(window, { degree: 2, originMs: timeMs, halfWidthsMs, noiseMps });
+    if (!fit) return { timeMs, speedMps, sigmaMps: noiseMps };
+    return { timeMs, speedMps: Math.max(0, fit.speedMps), sigmaMps: fit.sigmaMps };
   });
 }
