@@ -38,7 +38,7 @@ export type DatabaseMutation<Input = void, Output = void> = UseMutationResult<Ou
 export function useDatabaseMutation<Input = void, Output = void>(
   writeData: (database: Database, input: Input) => Promise<Output>,
 ): DatabaseMutation<Input, Output> {
-  const { database, queryClient } = useAppRuntime();
+  const { database, refreshData } = useAppRuntime();
   const { showToast } = useToast();
   const { t } = useTranslation();
   return useMutation({
@@ -48,6 +48,6 @@ export function useDatabaseMutation<Input = void, Output = void>(
         message: t("errors.saveFailed", { cause: getErrorCause(error) }),
         isError: true,
       }),
-    onSettled: () => queryClient.invalidateQueries(),
+    onSettled: refreshData,
   });
 }

@@ -1,6 +1,7 @@
 import { QueryClient } from "@tanstack/react-query";
 import type { Database } from "@/database/client";
 import { insertRunRecord } from "@/database/queries/run-records";
+import { listExistingRunIds } from "@/database/queries/runs";
 import { seedDatabase } from "@/database/seed";
 import type { DeviceServices } from "@/services/device-services";
 import type { Unsubscribe } from "@/services/device/system";
@@ -27,6 +28,8 @@ export interface AppRuntime {
   sensorManager: SensorManager;
   runStore: RunStore;
   recorder: RunRecorder;
+  /** Call after any write: reloads the queries and drops deleted runs from the comparison. */
+  refreshData(): Promise<void>;
   /** Starts the background work. The returned function stops all of it. */
   start(): Unsubscribe;
 }
@@ -56,13 +59,24 @@ export async function createAppRuntime(services: DeviceServices): Promise<AppRun
   const sensorStore = createSensorStore();
   const sensorManager = createSensorManager({ ...services, database, store: sensorStore });
 
+  const compareStore = createCompareStore();
+  async function refreshData(): Promise<void> {
+    const comparedIds = compareStore.getState().runIds;
+    // A failed read must not fail the write that preceded it; the queries show their own errors.
+    const existingIds = await listExistingRunIds(database, comparedIds).catch(() => comparedIds);
+    if (existingIds.length < comparedIds.length) {
+      compareStore.setState({ runIds: comparedIds.filter((id) => existingIds.includes(id)) });
+    }
+    await queryClient.invalidateQueries();
+  }
+
   const runStore = createRunStore();
   const recorder = createRunRecorder({
     services,
     store: runStore,
     async saveRecord(record) {
       await insertRunRecord(database, record);
-      await queryClient.invalidateQueries();
+      await refreshData();
     },
   });
 
@@ -86,13 +100,14 @@ export async function createAppRuntime(services: DeviceServices): Promise<AppRun
     database,
     queryClient,
     toastStore: createToastStore(),
-    compareStore: createCompareStore(),
+    compareStore,
     phoneGpsStore,
     phoneGps,
     sensorStore,
     sensorManager,
     runStore,
     recorder,
+    refreshData,
     start,
   };
 }

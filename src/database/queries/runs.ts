@@ -56,3 +56,26 @@ export async function findLastCompleteRun(
     .limit(1);
   return run ?? null;
 }
+
+export async function updateRunText(
+  database: Database,
+  id: string,
+  changes: Partial<Pick<Run, "name" | "note">>,
+): Promise<void> {
+  await database.update(runs).set(changes).where(eq(runs.id, id));
+}
+
+/** Matches any number of ids with one bound parameter. */
+function createIdCondition(runIds: string[]): SQL {
+  return sql`${runs.id} IN (SELECT value FROM json_each(${JSON.stringify(runIds)}))`;
+}
+
+export async function listExistingRunIds(database: Database, runIds: string[]): Promise<string[]> {
+  const rows = await database.select({ id: runs.id }).from(runs).where(createIdCondition(runIds));
+  return rows.map(({ id }) => id);
+}
+
+/** Deletes the runs with their traces and samples, in one statement. */
+export async function deleteRuns(database: Database, runIds: string[]): Promise<void> {
+  await database.delete(runs).where(createIdCondition(runIds));
+}
