@@ -13,6 +13,11 @@ export function convertToPixel({ domain, pixels }: Scale, value: number): number
   return pixels[0] + ((value - domain[0]) / (domain[1] - domain[0])) * (pixels[1] - pixels[0]);
 }
 
+export function convertFromPixel({ domain, pixels }: Scale, pixel: number): number {
+  "worklet";
+  return domain[0] + ((pixel - pixels[0]) / (pixels[1] - pixels[0])) * (domain[1] - domain[0]);
+}
+
 export interface Tick {
   value: number;
   fractionDigits: number;

@@ -25,6 +25,8 @@ interface LineChartProps {
   secondaryAxis?: Axis;
   /** A value on `yAxis` to mark with a dashed line. */
   referenceValue?: number;
+  /** Extra space above the plot, for an overlay. It is part of `height`. */
+  headroom?: number;
   /** Renders views, such as cursors, above the plot. Pixels are relative to the chart. */
   renderOverlay?(scales: PlotScales): ReactNode;
 }
@@ -38,13 +40,17 @@ export function LineChart({
   yAxis,
   secondaryAxis,
   referenceValue,
+  headroom = 0,
   renderOverlay,
 }: LineChartProps): ReactNode {
   const colors = useColors();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const right = width - (secondaryAxis ? MARGINS.axisSide : MARGINS.emptySide);
   const xScale: Scale = { domain: xAxis.domain, pixels: [MARGINS.axisSide, right] };
-  const yScale: Scale = { domain: yAxis.domain, pixels: [height - MARGINS.bottom, MARGINS.top] };
+  const yScale: Scale = {
+    domain: yAxis.domain,
+    pixels: [height - MARGINS.bottom, MARGINS.top + headroom],
+  };
   const secondaryScale = { ...yScale, domain: secondaryAxis?.domain ?? yAxis.domain };
   const referenceY = referenceValue === undefined ? null : convertToPixel(yScale, referenceValue);
 

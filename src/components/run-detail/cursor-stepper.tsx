@@ -1,0 +1,102 @@
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View, type AccessibilityActionEvent } from "react-native";
+import { CURSOR_LABELS, type CursorIndex } from "@/components/charts/cursor-geometry";
+import { joinDetails } from "@/components/runs/join-details";
+import { IconButton } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useCursorTimeMs, type Cursors } from "@/hooks/use-cursors";
+import { useFormatter } from "@/hooks/use-formatter";
+import { getTimeAtSpeedMs } from "@/timing/analysis/time-at-speed";
+import type { SpeedRange } from "@/timing/speed-range";
+import type { TracePoint } from "@/timing/types";
+import { convertToMps } from "@/timing/units";
+import { CursorSpeedDialog } from "./cursor-speed-dialog";
+import { getCursorSpeed, getSteppedSpeed, type SpeedLimits, type StepSign } from "./cursor-speeds";
+
+const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+
+interface CursorStepperProps {
+  cursors: Cursors;
+  cursorIndex: CursorIndex;
+  trace: readonly TracePoint[];
+  range: SpeedRange;
+  limits: SpeedLimits;
+}
+
+/** Shows a cursor's speed, and moves the cursor to a stepped or typed one. */
+export function CursorStepper(props: CursorStepperProps): ReactNode {
+  const { cursors, cursorIndex, trace, range, limits } = props;
+  const { t } = useTranslation();
+  const { formatInput, formatQuantity } = useFormatter();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const speed = getCursorSpeed(trace, range, useCursorTimeMs(cursors, cursorIndex));
+  const name = CURSOR_LABELS[cursorIndex];
+  const value = formatInput(speed);
+  const unit = t(`units.${range.unit}`);
+
+  function moveToSpeed(nextSpeed: number): void {
+    const tMs = getTimeAtSpeedMs(trace, range, convertToMps(nextSpeed, range.unit));
+    if (tMs !== null) cursors.moveToTime(cursorIndex, tMs);
+  }
+
+  function stepSpeed(sign: StepSign): void {
+    const steppedSpeed = getSteppedSpeed(speed, sign, limits);
+    if (steppedSpeed !== null) moveToSpeed(steppedSpeed);
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === "increment") stepSpeed(1);
+    if (nativeEvent.actionName === "decrement") stepSpeed(-1);
+  }
+
+  return (
+    <View className="flex-row items-center rounded-input border border-line bg-control">
+      <IconButton
+        isPlain
+        icon={Minus}
+        tone="secondary"
+        label={t("cursors.decrease", { name })}
+        isDisabled={getSteppedSpeed(speed, -1, limits) === null}
+        onPress={() => stepSpeed(-1)}
+      />
+      <Pressable
+        accessibilityRole="adjustable"
+        aria-label={t("cursors.name", { name })}
+        aria-valuetext={formatQuantity({ value, unit })}
+        accessibilityHint={t("cursors.typeHint")}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={() => setIsDialogOpen(true)}
+        className="min-h-11 flex-1 items-center justify-center py-1 active:opacity-70"
+      >
+        <Text variant="row" weight="bold" isTabular numberOfLines={1}>
+          {value}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {joinDetails([name, unit])}
+        </Text>
+      </Pressable>
+      <IconButton
+        isPlain
+        icon={Plus}
+        tone="secondary"
+        label={t("cursors.increase", { name })}
+        isDisabled={getSteppedSpeed(speed, 1, limits) === null}
+        onPress={() => stepSpeed(1)}
+      />
+      {isDialogOpen && (
+        <CursorSpeedDialog
+          title={t("cursors.name", { name })}
+          initialText={value}
+          unit={unit}
+          limits={limits}
+          onSubmit={moveToSpeed}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import MoveHorizontal from "lucide-react-native/icons/move-horizontal";
+import { useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { DIRECTION_STYLES } from "@/components/runs/direction-style";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
+import type { Run } from "@/database/schema";
+import { useCursors } from "@/hooks/use-cursors";
+import type { TracePoint } from "@/timing/types";
+import { CursorPanel } from "./cursor-panel";
+import { GCurveToggle } from "./g-curve-toggle";
+import { RunChart } from "./run-chart";
+
+interface RunChartCardProps {
+  run: Run;
+  trace: readonly TracePoint[];
+}
+
+export function RunChartCard({ run, trace }: RunChartCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [isGCurveVisible, setIsGCurveVisible] = useState(true);
+  const [areCursorsVisible, setAreCursorsVisible] = useState(false);
+  // A rollout precedes the start of the clock, so the chart and the cursors leave it out.
+  const timedTrace = useMemo(() => trace.filter(({ tMs }) => tMs >= 0), [trace]);
+  const cursors = useCursors(timedTrace, run.unit);
+  const hasCurve = timedTrace.length > 1;
+
+  return (
+    <Card className="px-2 pb-2 pt-1.5">
+      <View className="min-h-11 flex-row flex-wrap items-center px-1.5">
+        <Badge label={t("runDetail.speed")} tone={DIRECTION_STYLES[run.direction].tone} />
+        {hasCurve && (
+          <>
+            <GCurveToggle isOn={isGCurveVisible} onChange={setIsGCurveVisible} />
+            <View className="grow items-end">
+              <Chip
+                label={t("cursors.title")}
+                icon={MoveHorizontal}
+                isSelected={areCursorsVisible}
+                onPress={() => setAreCursorsVisible(!areCursorsVisible)}
+              />
+            </View>
+          </>
+        )}
+      </View>
+      <RunChart
+        run={run}
+        trace={timedTrace}
+        hasGCurve={hasCurve && isGCurveVisible}
+        cursors={areCursorsVisible ? cursors : null}
+      />
+      {areCursorsVisible && <CursorPanel cursors={cursors} trace={timedTrace} range={run} />}
+    </Card>
+  );
+}
