@@ -19,10 +19,18 @@ interface RunRowProps extends Partial<ListRowProps> {
   /** Omits the day, for a list that is grouped by day. */
   isDayHidden?: boolean;
   vehicleName?: string;
+  /** Names the rollout, for a list in which it differs between runs of one range. */
+  isRolloutShown?: boolean;
 }
 
 /** Opens Run detail unless `onPress` is given. */
-export function RunRow({ run, isDayHidden, vehicleName, ...rowProps }: RunRowProps): ReactNode {
+export function RunRow({
+  run,
+  isDayHidden,
+  vehicleName,
+  isRolloutShown,
+  ...rowProps
+}: RunRowProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { isCompact } = useLayout();
@@ -31,6 +39,7 @@ export function RunRow({ run, isDayHidden, vehicleName, ...rowProps }: RunRowPro
   const subtitle = joinDetails([
     run.name && rangeLabel,
     vehicleName,
+    isRolloutShown && t(run.rolloutFt > 0 ? "results.withRollout" : "results.withoutRollout"),
     isComplete &&
       run.direction === "decel" &&
       formatter.formatQuantity(formatter.getDistance(run.distanceM)),

@@ -1,6 +1,7 @@
-import { and, eq, exists, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, exists, isNotNull, type SQL } from "drizzle-orm";
 import type { Database } from "../client";
 import { runs, samples, vehicles, type Run, type Vehicle } from "../schema";
+import { createIdCondition } from "./runs";
 
 export interface SelectedRun extends Pick<
   Run,
@@ -9,11 +10,6 @@ export interface SelectedRun extends Pick<
   vehicle: Vehicle;
   vehicleName: string;
   hasPositions: boolean;
-}
-
-/** Binds the ids as one JSON array, so their number is not subject to SQLite's parameter limit. */
-function matchRunIds(runIds: string[]): SQL {
-  return inArray(runs.id, sql`(SELECT value FROM json_each(${JSON.stringify(runIds)}))`);
 }
 
 function matchRunsWithPositions(database: Database): SQL {
@@ -29,7 +25,7 @@ export async function countRunsWithPositions(
   database: Database,
   runIds: string[],
 ): Promise<number> {
-  return database.$count(runs, and(matchRunIds(runIds), matchRunsWithPositions(database)));
+  return database.$count(runs, and(createIdCondition(runIds), matchRunsWithPositions(database)));
 }
 
 /** Returns the runs that exist, in the order of `runIds`, without their samples. */
@@ -44,7 +40,7 @@ export async function listSelectedRuns(
     database
       .select({ id, vehicleId, name, startedAt, fromSpeed, toSpeed, unit, hasPositions })
       .from(runs)
-      .where(matchRunIds(runIds)),
+      .where(createIdCondition(runIds)),
   ]);
   const vehiclesById = new Map(vehicleRows.map((vehicle) => [vehicle.id, vehicle]));
   const runsById = new Map(runRows.map((run) => [run.id, run]));

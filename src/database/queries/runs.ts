@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
 import type { SpeedRange } from "@/timing/speed-range";
 import type { Database } from "../client";
 import { runGroups, runs, type Run } from "../schema";
@@ -13,23 +13,35 @@ export interface RunFilter {
   range?: SpeedRange;
 }
 
-function createFilterCondition({ vehicleId, range }: RunFilter): SQL | undefined {
+/** The sort key of the last run of the previous page. */
+export type RunCursor = Pick<Run, "startedAt" | "id">;
+
+export type RunTime = Pick<Run, "startedAt" | "durationMs" | "rolloutFt">;
+
+/** The order of the date indexes. The id breaks ties, so that a cursor skips no run. */
+const NEWEST_FIRST = [desc(runs.startedAt), desc(runs.id)];
+
+function createFilterCondition(
+  { vehicleId, range }: RunFilter,
+  table: typeof runs | typeof runGroups = runs,
+): SQL | undefined {
   return and(
-    vehicleId === undefined ? undefined : eq(runs.vehicleId, vehicleId),
+    vehicleId === undefined ? undefined : eq(table.vehicleId, vehicleId),
     range &&
       and(
-        eq(runs.fromSpeed, range.fromSpeed),
-        eq(runs.toSpeed, range.toSpeed),
-        eq(runs.unit, range.unit),
+        eq(table.fromSpeed, range.fromSpeed),
+        eq(table.toSpeed, range.toSpeed),
+        eq(table.unit, range.unit),
       ),
   );
 }
 
-/** Returns the newest runs first, without their samples. */
+/** Returns the newest runs first, without their samples, starting after `cursor`. */
 export function listRuns(
   database: Database,
   filter: RunFilter,
   limit: number,
+  cursor?: RunCursor,
 ): Promise<RunListItem[]> {
   return database
     .select({
@@ -38,9 +50,59 @@ export function listRuns(
     })
     .from(runs)
     .leftJoin(runGroups, eq(runGroups.bestRunId, runs.id))
-    .where(createFilterCondition(filter))
-    .orderBy(desc(runs.startedAt), desc(runs.id))
+    .where(
+      and(
+        createFilterCondition(filter),
+        cursor && sql`(${runs.startedAt}, ${runs.id}) < (${cursor.startedAt}, ${cursor.id})`,
+      ),
+    )
+    .orderBy(...NEWEST_FIRST)
     .limit(limit);
+}
+
+/** Returns the id of every matching run, newest first. */
+export async function listRunIds(database: Database, filter: RunFilter): Promise<string[]> {
+  const rows = await database
+    .select({ id: runs.id })
+    .from(runs)
+    .where(createFilterCondition(filter))
+    .orderBy(...NEWEST_FIRST);
+  return rows.map(({ id }) => id);
+}
+
+/** Returns the best run of each matching vehicle, range and rollout, ordered by range. */
+export async function listBestRuns(database: Database, filter: RunFilter): Promise<RunListItem[]> {
+  const bestRunIds = database
+    .select({ id: runGroups.bestRunId })
+    .from(runGroups)
+    .where(createFilterCondition(filter, runGroups));
+  const bestRuns = await database
+    .select()
+    .from(runs)
+    .where(inArray(runs.id, bestRunIds))
+    .orderBy(runs.unit, runs.direction, runs.fromSpeed, runs.toSpeed, runs.rolloutFt);
+  return bestRuns.map((run) => ({ ...run, isBest: true }));
+}
+
+/**
+ * Returns the times of at most `limit` recent runs that can hold a best time, oldest first. Times
+ * with different rollouts are not comparable, so only those with the newest run's are returned.
+ */
+export async function listRecentTimes(
+  database: Database,
+  filter: Required<RunFilter>,
+  limit: number,
+): Promise<RunTime[]> {
+  const { startedAt, durationMs, rolloutFt } = runs;
+  // The view is defined in drizzle/0001_run_group_triggers.sql.
+  const isRanked = sql`EXISTS (SELECT 1 FROM ranked_runs WHERE ranked_runs.id = ${runs.id})`;
+  const times = await database
+    .select({ startedAt, durationMs, rolloutFt })
+    .from(runs)
+    .where(and(createFilterCondition(filter), isRanked))
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit);
+  return times.filter((time) => time.rolloutFt === times[0].rolloutFt).reverse();
 }
 
 export async function findLastCompleteRun(
@@ -52,7 +114,7 @@ export async function findLastCompleteRun(
     .from(runs)
     // The unary plus keeps SQLite from choosing the duration index, which would sort every match.
     .where(and(createFilterCondition(filter), sql`+${runs.status} = 'complete'`))
-    .orderBy(desc(runs.startedAt), desc(runs.id))
+    .orderBy(...NEWEST_FIRST)
     .limit(1);
   return run ?? null;
 }
@@ -65,8 +127,8 @@ export async function updateRunText(
   await database.update(runs).set(changes).where(eq(runs.id, id));
 }
 
-/** Matches any number of ids with one bound parameter. */
-function createIdCondition(runIds: string[]): SQL {
+/** Binds the ids as one JSON array, so their number is not subject to SQLite's parameter limit. */
+export function createIdCondition(runIds: string[]): SQL {
   return sql`${runs.id} IN (SELECT value FROM json_each(${JSON.stringify(runIds)}))`;
 }
 
