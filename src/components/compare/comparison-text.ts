@@ -1,0 +1,66 @@
+import type { TFunction } from "i18next";
+import type { Run } from "@/database/schema";
+import type { Formatter } from "@/i18n/formatter";
+import type { ColorToken } from "@/theme/tokens";
+import type { SpeedRange } from "@/timing/speed-range";
+import type { ComparisonEntry, RunComparison } from "./build-comparison";
+import { listComparisonNotes } from "./comparison-notes";
+
+export const MISSING_VALUE = "–";
+
+export function getRunTitle(run: Run, formatter: Formatter): string {
+  return run.name ?? formatter.formatDayAndTime(run.startedAt);
+}
+
+export function formatSharedRange(
+  { sharedRange }: RunComparison,
+  formatter: Formatter,
+  t: TFunction,
+): string {
+  return sharedRange ? formatter.formatRange(sharedRange) : t("compare.mixedRanges");
+}
+
+export function formatSplitRange({ fromSpeed, toSpeed }: SpeedRange, formatter: Formatter): string {
+  return `${formatter.formatInput(fromSpeed)}–${formatter.formatInput(toSpeed)}`;
+}
+
+export function formatResultTime({ result }: ComparisonEntry, formatter: Formatter): string {
+  return result
+    ? formatter.formatQuantity(formatter.getDuration(result.durationMs))
+    : MISSING_VALUE;
+}
+
+/** Rounds up to the displayed 10 ms, so that an interval is never understated or shown as 0. */
+export function formatUncertainty(uncertaintyMs: number, formatter: Formatter): string {
+  return `± ${formatter.getDuration(Math.ceil(uncertaintyMs / 10) * 10).value}`;
+}
+
+/** Returns the text of the delta column, or null if the entry has nothing to show there. */
+export function describeDelta(
+  { delta, isBaseline, run }: ComparisonEntry,
+  formatter: Formatter,
+  t: TFunction,
+): { text: string; tone: ColorToken } | null {
+  if (isBaseline) return { text: t("compare.baseline"), tone: "label" };
+  if (!delta) {
+    return run.status === "aborted" ? { text: t("run.aborted"), tone: "destructive" } : null;
+  }
+  const text = formatter.formatQuantity(formatter.getDurationDelta(delta.durationMs));
+  if (delta.isWithinUncertainty) return { text: `≈ ${text}`, tone: "secondary" };
+  if (delta.durationMs === 0) return { text, tone: "secondary" };
+  return { text, tone: delta.durationMs < 0 ? "accent" : "destructive" };
+}
+
+export function listNoteMessages(
+  comparison: RunComparison,
+  formatter: Formatter,
+  t: TFunction,
+): string[] {
+  const range = formatSharedRange(comparison, formatter, t);
+  return listComparisonNotes(comparison).map((note) => t(`compare.notes.${note}`, { range }));
+}
+
+export function formatDistanceDelta(deltaM: number, formatter: Formatter): string {
+  const distance = formatter.formatQuantity(formatter.getDistance(deltaM));
+  return deltaM > 0 ? `+${distance}` : distance;
+}
