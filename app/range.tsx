@@ -18,7 +18,7 @@ import {
 import { useSettings } from "@/hooks/use-settings";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { rangeFormSchema } from "@/services/forms/range-form";
-import { isSameRange, type SpeedRange } from "@/timing/speed-range";
+import { getStandardRange, isSameRange, type SpeedRange } from "@/timing/speed-range";
 
 export default function RangePickerScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,11 +26,7 @@ export default function RangePickerScreen(): ReactNode {
   const { unit } = useSettings();
   const presets = useRangePresets();
   const activateRange = useActivateRange();
-  const initialRange = useActiveRange() ?? {
-    fromSpeed: 0,
-    toSpeed: unit === "kmh" ? 100 : 60,
-    unit,
-  };
+  const initialRange = useActiveRange() ?? getStandardRange(unit);
   const form = useForm({
     resolver: zodResolver(rangeFormSchema),
     defaultValues: {

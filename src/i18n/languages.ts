@@ -22,3 +22,14 @@ export function resolveLanguage(preference: LanguagePreference, deviceTags: stri
 export function resolveFormatLocale(language: Language, deviceTags: string[]): string {
   return deviceTags.find((languageTag) => matchLanguage(languageTag) === language) ?? language;
 }
+
+/** Each language's name in that language. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  ja: "日本語",
+  "zh-Hans": "简体中文",
+  "zh-Hant": "繁體中文",
+  es: "Español",
+  fr: "Français",
+  it: "Italiano",
+};

@@ -26,6 +26,10 @@ export function getMaxSpeed(unit: SpeedUnit): number {
   return Math.floor(convertFromMps(MAX_SPEED_MPS, unit) * 10 + 1e-6) / 10;
 }
 
+export function getStandardRange(unit: SpeedUnit): SpeedRange {
+  return { fromSpeed: 0, toSpeed: unit === "kmh" ? 100 : 60, unit };
+}
+
 export function isSameRange(first: SpeedRange, second: SpeedRange): boolean {
   return (
     first.fromSpeed === second.fromSpeed &&

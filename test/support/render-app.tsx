@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
 import { insertRunRecord } from "@/database/queries/run-records";
 import { updateSettings } from "@/database/queries/settings";
@@ -33,6 +34,11 @@ export async function pressButton(name: string | RegExp) {
 
 export async function pressDialogButton(name: string | RegExp) {
   await pressElement(within(screen.getByTestId("dialog")).getByRole("button", { name }));
+}
+
+export async function navigateTo(path: string) {
+  act(() => router.navigate(path));
+  await flushUpdates();
 }
 
 export async function typeText(label: string, text: string) {

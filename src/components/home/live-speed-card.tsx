@@ -69,6 +69,7 @@ export function LiveSpeedCard({ source }: { source: ActiveSource }): ReactNode {
         testID="live-speed"
         fontSize={84}
         quantity={signal && getSpeed(signal.sample.speedMps)}
+        fallbackUnit={getSpeed(0).unit}
       />
       {speedSource && (
         <View className="min-h-[22px] flex-row flex-wrap items-center gap-1.5">

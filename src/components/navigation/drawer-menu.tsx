@@ -9,11 +9,11 @@ import List from "lucide-react-native/icons/list";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/icon";
+import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
-import { RADII } from "@/theme/tokens";
 
 const MENU_ENTRIES = [
   { routeName: "index", labelKey: "navigation.home", icon: Gauge },
@@ -37,10 +37,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
     >
       <ScrollView contentContainerClassName="grow gap-1 p-3">
         <View className="mb-3 flex-row items-center gap-3 px-2 py-2">
-          <Image
-            source={require("../../../assets/images/logo.png")}
-            style={{ width: 40, height: 40, borderRadius: RADII.input }}
-          />
+          <Logo size={40} />
           <Text variant="metric">{t("common.appName")}</Text>
         </View>
         {MENU_ENTRIES.filter(({ routeName }) => state.routeNames.includes(routeName)).map(

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useFormatter } from "@/hooks/use-formatter";
 import type { Quantity } from "@/i18n/formatter";
 import type { ColorToken } from "@/theme/tokens";
 import { Card } from "./card";
@@ -16,8 +17,9 @@ interface MetricProps {
 
 /** A centered value and unit above a small label. It shares a `MetricRow` equally. */
 export function Metric({ label, quantity, tone }: MetricProps): ReactNode {
+  const { formatQuantity } = useFormatter();
   return (
-    <View accessible className="flex-1 items-center gap-0.5">
+    <View accessible aria-label={`${label}: ${quantity ? formatQuantity(quantity) : MISSING_VALUE}`} className="flex-1 items-center gap-0.5">
       <Text
         variant="metric"
         tone={quantity ? tone : "label"}
@@ -55,13 +57,22 @@ export function MetricRow({ children }: { children: ReactNode }): ReactNode {
 
 interface FigureProps {
   quantity: Quantity | null;
+  /** The unit to show beside the dash when `quantity` is null. */
+  fallbackUnit?: string;
   fontSize?: number;
   tone?: ColorToken;
   testID?: string;
 }
 
 /** A screen's main value, with its unit on the baseline. */
-export function Figure({ quantity, fontSize = 64, tone, testID }: FigureProps): ReactNode {
+export function Figure({
+  quantity,
+  fallbackUnit,
+  fontSize = 64,
+  tone,
+  testID,
+}: FigureProps): ReactNode {
+  const unit = quantity?.unit ?? fallbackUnit;
   return (
     <View accessible className="flex-row items-baseline gap-2">
       <Text
@@ -73,9 +84,9 @@ export function Figure({ quantity, fontSize = 64, tone, testID }: FigureProps): 
       >
         {quantity?.value ?? MISSING_VALUE}
       </Text>
-      {quantity?.unit ? (
+      {unit ? (
         <Text variant="title" weight="semibold" tone="secondary">
-          {quantity.unit}
+          {unit}
         </Text>
       ) : null}
     </View>

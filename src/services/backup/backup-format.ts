@@ -3,6 +3,7 @@ import type { RunRecord } from "@/database/queries/run-records";
 import type { AppSettings, RangePreset, Run, Sample, Vehicle } from "@/database/schema";
 import { LANGUAGE_PREFERENCES } from "@/i18n/languages";
 import { THEME_PREFERENCES } from "@/services/device/system";
+import { MAX_NAME_LENGTH } from "@/services/forms/vehicle-form";
 import { DIRECTIONS, getDirection, getMaxSpeed } from "@/timing/speed-range";
 import {
   MAX_SMOOTHING,
@@ -23,8 +24,6 @@ export const BACKUP_VERSION = 1;
 
 /** A 10-minute run at 100 Hz, with every number at its longest, takes about 24 million. */
 export const MAX_RECORD_LENGTH = 32_000_000;
-
-const MAX_VEHICLE_NAME_LENGTH = 40;
 
 const id = z.string().min(1);
 /** Always UTC with milliseconds, because the database orders these values as text. */
@@ -48,7 +47,7 @@ const rangeSchema = z
 
 const vehicleSchema = z.object({
   id,
-  name: z.string().refine((name) => name.trim() && [...name].length <= MAX_VEHICLE_NAME_LENGTH),
+  name: z.string().refine((name) => name.trim() && [...name].length <= MAX_NAME_LENGTH),
   year: z.int().positive().nullable(),
   make: optionalText,
   model: optionalText,

@@ -1,0 +1,44 @@
+import { createPhoneGpsStore } from "@/store/phone-gps-store";
+import { createPhoneGps } from "./phone-gps";
+
+const NOW_MS = 100_000;
+
+async function createGrantedGps() {
+  const stopWatcher = jest.fn();
+  const location = { getAccess: async () => "granted", watchFixes: jest.fn(() => stopWatcher) };
+  const gps = createPhoneGps({ location, clock: { getEpochMs: () => NOW_MS } }, createPhoneGpsStore());
+  await gps.refreshStatus();
+  const emitFix = (timeMs) => location.watchFixes.mock.lastCall[0]({ timeMs, speedMps: 1 });
+  return { source: gps.source, stopWatcher, emitFix };
+}
+
+test("drops a cached first fix", async () => {
+  const { source, emitFix } = await createGrantedGps();
+  const onSample = jest.fn();
+  source.subscribe({ onSample });
+
+  emitFix(NOW_MS - 60_000);
+
+  expect(onSample).not.toHaveBeenCalled();
+});
+
+test("keeps later fixes when the phone's clock is ahead of GPS time", async () => {
+  const { source, emitFix } = await createGrantedGps();
+  const onSample = jest.fn();
+  source.subscribe({ onSample });
+
+  emitFix(NOW_MS - 60_000);
+  emitFix(NOW_MS - 59_000);
+
+  expect(onSample).toHaveBeenCalledTimes(1);
+});
+
+test("keeps the watcher running while another listener remains", async () => {
+  const { source, stopWatcher } = await createGrantedGps();
+  const unsubscribe = source.subscribe({});
+  source.subscribe({});
+
+  unsubscribe();
+
+  expect(stopWatcher).not.toHaveBeenCalled();
+});
