@@ -36,6 +36,7 @@ test("Backup and restore", async ({ app }) => {
   await chooseFile("test/fixtures/backup-v1.jsonl");
   await capture("backup-confirm-restore");
   await getButton(t("backup.restore.confirm")).click();
+  await expect(getButton(t("backup.restore.action"))).toBeVisible();
   await capture("backup-restored");
 });
 

@@ -1,7 +1,9 @@
 import { Accelerometer } from "expo-sensors";
 import { createAccelerometer } from "./accelerometer";
 
-jest.mock("expo-sensors", () => ({ Accelerometer: { setUpdateInterval: jest.fn(), addListener: jest.fn() } }));
+jest.mock("expo-sensors", () => ({
+  Accelerometer: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
+}));
 
 const BOOT_EPOCH_MS = 1_800_000_000_000;
 
@@ -23,5 +25,7 @@ test("converts g to m/s²", () => {
 });
 
 test("maps uptime to epoch time by the sample with the lowest latency", () => {
-  expect(getLastSample((uptimeMs) => (uptimeMs === 200 ? 0 : 300)).timeMs).toBe(BOOT_EPOCH_MS + 1000);
+  expect(getLastSample((uptimeMs) => (uptimeMs === 200 ? 0 : 300)).timeMs).toBe(
+    BOOT_EPOCH_MS + 1000,
+  );
 });

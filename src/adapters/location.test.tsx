@@ -9,7 +9,15 @@ jest.mock("expo-location", () => ({
 }));
 
 const GRANTED = { status: "granted", granted: true };
-const COORDS = { latitude: 48, longitude: 11, speed: 12.5, accuracy: 3.9, altitude: 500, altitudeAccuracy: 6, heading: 90 };
+const COORDS = {
+  latitude: 48,
+  longitude: 11,
+  speed: 12.5,
+  accuracy: 3.9,
+  altitude: 500,
+  altitudeAccuracy: 6,
+  heading: 90,
+};
 const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 
 function startWatching(subscription = Promise.resolve({ remove: jest.fn() })) {
@@ -17,7 +25,8 @@ function startWatching(subscription = Promise.resolve({ remove: jest.fn() })) {
   const [onFix, onError] = [jest.fn(), jest.fn()];
   const stopWatching = createLocationProvider().watchFixes(onFix, onError);
   const [options, emitLocation] = Location.watchPositionAsync.mock.calls[0];
-  const emitCoords = (changes) => emitLocation({ timestamp: 1000.4, coords: { ...COORDS, ...changes } });
+  const emitCoords = (changes) =>
+    emitLocation({ timestamp: 1000.4, coords: { ...COORDS, ...changes } });
   return { options, onFix, onError, stopWatching, emitCoords };
 }
 
@@ -36,7 +45,10 @@ test.each([
 });
 
 test("watches at navigation accuracy without a distance filter", () => {
-  expect(startWatching().options).toMatchObject({ accuracy: Location.Accuracy.BestForNavigation, distanceInterval: 0 });
+  expect(startWatching().options).toMatchObject({
+    accuracy: Location.Accuracy.BestForNavigation,
+    distanceInterval: 0,
+  });
 });
 
 test("converts a location to a sample", () => {
@@ -44,16 +56,28 @@ test("converts a location to a sample", () => {
 
   emitCoords({});
 
-  expect(onFix).toHaveBeenCalledWith({ timeMs: 1000.4, speedMps: 12.5, lat: 48, lon: 11, accuracyCm: 390, altitudeM: 500, verticalAccuracyCm: 600, headingDeg: 90 });
+  expect(onFix).toHaveBeenCalledWith({
+    timeMs: 1000.4,
+    speedMps: 12.5,
+    lat: 48,
+    lon: 11,
+    accuracyCm: 390,
+    altitudeM: 500,
+    verticalAccuracyCm: 600,
+    headingDeg: 90,
+  });
 });
 
-test.each([{ speed: -1 }, { speed: null }, { accuracy: -1 }])("drops a location with %j", (changes) => {
-  const { onFix, emitCoords } = startWatching();
+test.each([{ speed: -1 }, { speed: null }, { accuracy: -1 }])(
+  "drops a location with %j",
+  (changes) => {
+    const { onFix, emitCoords } = startWatching();
 
-  emitCoords(changes);
+    emitCoords(changes);
 
-  expect(onFix).not.toHaveBeenCalled();
-});
+    expect(onFix).not.toHaveBeenCalled();
+  },
+);
 
 test("removes a watcher that starts after it was stopped", async () => {
   const remove = jest.fn();

@@ -6,7 +6,10 @@ const NOW_MS = 100_000;
 async function createGrantedGps() {
   const stopWatcher = jest.fn();
   const location = { getAccess: async () => "granted", watchFixes: jest.fn(() => stopWatcher) };
-  const gps = createPhoneGps({ location, clock: { getEpochMs: () => NOW_MS } }, createPhoneGpsStore());
+  const gps = createPhoneGps(
+    { location, clock: { getEpochMs: () => NOW_MS } },
+    createPhoneGpsStore(),
+  );
   await gps.refreshStatus();
   const emitFix = (timeMs) => location.watchFixes.mock.lastCall[0]({ timeMs, speedMps: 1 });
   return { source: gps.source, stopWatcher, emitFix };

@@ -3,7 +3,16 @@ import { updateSettings } from "@/database/queries/settings";
 import { rangePresets, vehicles } from "@/database/schema";
 import { createRampDrive } from "../../dev/simulator/drive";
 import { selectRange } from "../support/driving";
-import { advanceTime, createTestApp, flushUpdates, pressButton, pressDialogButton, pressElement, typeText } from "../support/render-app";
+import {
+  advanceTime,
+  createTestApp,
+  flushUpdates,
+  navigateTo,
+  pressButton,
+  pressDialogButton,
+  pressElement,
+  typeText,
+} from "../support/render-app";
 
 let app;
 beforeEach(async () => {
@@ -26,7 +35,9 @@ describe("Home", () => {
 
   test("shows the live speed with its accuracy", async () => {
     await app.launch();
-    app.services.vehicle.startDrive(createRampDrive({ fromKmh: 42, toKmh: 50, accelerationMps2: 1 }));
+    app.services.vehicle.startDrive(
+      createRampDrive({ fromKmh: 42, toKmh: 50, accelerationMps2: 1 }),
+    );
 
     await advanceTime(2100);
 
@@ -45,7 +56,7 @@ describe("Home", () => {
   test("stops the GPS on another screen", async () => {
     await app.launch();
 
-    await pressButton("Range");
+    await navigateTo("/vehicles");
 
     expect(app.services.location.getWatcherCount()).toBe(0);
   });

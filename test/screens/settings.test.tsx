@@ -7,7 +7,15 @@ import { runs, samples, vehicles } from "@/database/schema";
 import { ACCELERATION_FEED } from "../../dev/scenarios";
 import { failWrites } from "../support/database-faults";
 import { driveRun } from "../support/driving";
-import { advanceTime, createTestApp, flushUpdates, navigateTo, pressButton, pressDialogButton, pressElement } from "../support/render-app";
+import {
+  advanceTime,
+  createTestApp,
+  flushUpdates,
+  navigateTo,
+  pressButton,
+  pressDialogButton,
+  pressElement,
+} from "../support/render-app";
 
 let app;
 beforeEach(async () => {
@@ -101,7 +109,9 @@ describe("Backup and restore", () => {
     await pressButton("Create backup");
     await advanceTime(100);
 
-    expect(app.services.files.sharedFiles).toMatchObject([{ name: expect.stringMatching(/\.jsonl$/) }]);
+    expect(app.services.files.sharedFiles).toMatchObject([
+      { name: expect.stringMatching(/\.jsonl$/) },
+    ]);
   });
 
   test("shows the restored runs on screen", async () => {
@@ -136,7 +146,10 @@ describe("Backup and restore", () => {
 
 describe("startup", () => {
   test("shows the cause when the database cannot open, and recovers on Retry", async () => {
-    app.services.openDatabase = jest.fn().mockRejectedValueOnce(new Error("disk I/O error")).mockResolvedValue(app.database);
+    app.services.openDatabase = jest
+      .fn()
+      .mockRejectedValueOnce(new Error("disk I/O error"))
+      .mockResolvedValue(app.database);
     await app.launch();
     expect(screen.getByText("disk I/O error")).toBeVisible();
 

@@ -19,7 +19,11 @@ interface MetricProps {
 export function Metric({ label, quantity, tone }: MetricProps): ReactNode {
   const { formatQuantity } = useFormatter();
   return (
-    <View accessible aria-label={`${label}: ${quantity ? formatQuantity(quantity) : MISSING_VALUE}`} className="flex-1 items-center gap-0.5">
+    <View
+      accessible
+      aria-label={`${label}: ${quantity ? formatQuantity(quantity) : MISSING_VALUE}`}
+      className="flex-1 items-center gap-0.5"
+    >
       <Text
         variant="metric"
         tone={quantity ? tone : "label"}
