@@ -1,5 +1,6 @@
 import type { LocationAccess } from "@/services/device/location";
 import type { DevEnvironment } from "../dev-environment";
+import { CASTER_FAILURES, TEST_CASTER, type CasterFailure } from "../ntrip/caster-simulator";
 import { SCENARIOS, type ScenarioName } from "../scenarios";
 
 interface PanelAction {
@@ -20,9 +21,22 @@ const LOCATION_ACCESS_LABELS: Record<LocationAccess, string> = {
   servicesOff: "Services off",
 };
 
+const CASTER_FAILURE_LABELS: Record<CasterFailure, string> = {
+  refused: "Refuse connections",
+  unauthorized: "Reject login",
+  baseStationDown: "Base station down",
+  stalled: "Stall stream",
+  flood: "Flood stream",
+};
+
+function describeTestCaster(): string {
+  const { host, port, mountpoint, username, password } = TEST_CASTER;
+  return `Caster: ${host}:${port}/${mountpoint}, user ${username}, password ${password}`;
+}
+
 export function createPanelSections(environment: DevEnvironment): PanelSection[] {
   const { store, hardware } = environment;
-  const { location, sensorSource } = hardware;
+  const { location, sensorSource, tcp, network } = hardware;
   return [
     {
       title: "Data",
@@ -65,6 +79,23 @@ export function createPanelSections(environment: DevEnvironment): PanelSection[]
         { label: "Bluetooth denied", run: () => sensorSource.setBluetoothState("denied") },
         { label: "Ignition on", run: () => sensorSource.setIgnition(true) },
         { label: "Ignition off", run: () => sensorSource.setIgnition(false) },
+      ],
+    },
+    {
+      title: describeTestCaster(),
+      actions: [
+        { label: "Caster working", run: () => tcp.setFailure(null) },
+        ...CASTER_FAILURES.map((failure) => ({
+          label: CASTER_FAILURE_LABELS[failure],
+          run: () => tcp.setFailure(failure),
+        })),
+      ],
+    },
+    {
+      title: "Network",
+      actions: [
+        { label: "Online", run: () => network.setOnline(true) },
+        { label: "Offline", run: () => network.setOnline(false) },
       ],
     },
   ];

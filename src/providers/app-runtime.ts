@@ -5,11 +5,16 @@ import { listExistingRunIds } from "@/database/queries/runs";
 import { seedDatabase } from "@/database/seed";
 import type { DeviceServices } from "@/services/device-services";
 import type { Unsubscribe } from "@/services/device/system";
+import {
+  createCorrectionsService,
+  type CorrectionsService,
+} from "@/services/ntrip/corrections-service";
 import { createPhoneGps, type PhoneGps } from "@/services/phone-gps";
 import { startRunFeedback } from "@/services/recorder/run-feedback";
 import { createRunRecorder, type RunRecorder } from "@/services/recorder/run-recorder";
 import { createSensorManager, type SensorManager } from "@/services/sensors/sensor-manager";
 import { createCompareStore, type CompareStore } from "@/store/compare-store";
+import { createNtripStore, type NtripStore } from "@/store/ntrip-store";
 import { createPhoneGpsStore, type PhoneGpsStore } from "@/store/phone-gps-store";
 import { createRunStore, type RunStore } from "@/store/run-store";
 import { createSensorStore, type SensorStore } from "@/store/sensor-store";
@@ -26,6 +31,8 @@ export interface AppRuntime {
   phoneGps: PhoneGps;
   sensorStore: SensorStore;
   sensorManager: SensorManager;
+  ntripStore: NtripStore;
+  corrections: CorrectionsService;
   runStore: RunStore;
   recorder: RunRecorder;
   /** Call after any write: reloads the queries and drops deleted runs from the comparison. */
@@ -58,6 +65,8 @@ export async function createAppRuntime(services: DeviceServices): Promise<AppRun
 
   const sensorStore = createSensorStore();
   const sensorManager = createSensorManager({ ...services, database, store: sensorStore });
+  const ntripStore = createNtripStore();
+  const corrections = createCorrectionsService({ ...services, database, sensorStore, ntripStore });
 
   const compareStore = createCompareStore();
   async function refreshData(): Promise<void> {
@@ -82,6 +91,7 @@ export async function createAppRuntime(services: DeviceServices): Promise<AppRun
 
   function start(): Unsubscribe {
     void sensorManager.start();
+    const stopCorrections = corrections.start();
     const stopFeedback = startRunFeedback(services, runStore);
     // The user may have changed the permission in the system settings.
     const stopLifecycle = services.appLifecycle.subscribe((state) => {
@@ -89,6 +99,7 @@ export async function createAppRuntime(services: DeviceServices): Promise<AppRun
     });
     return () => {
       recorder.reset();
+      stopCorrections();
       sensorManager.dispose();
       stopFeedback();
       stopLifecycle();
@@ -105,6 +116,8 @@ export async function createAppRuntime(services: DeviceServices): Promise<AppRun
     phoneGps,
     sensorStore,
     sensorManager,
+    ntripStore,
+    corrections,
     runStore,
     recorder,
     refreshData,

@@ -11,7 +11,7 @@ import type {
 
 /** Written only by the sensor manager. */
 export interface SensorState {
-  /** "unknown" until a sensor is paired or the user opens Sensors. */
+  /** "unknown" until a sensor is paired or the user starts a scan. */
   bluetoothState: BluetoothState;
   scan: ScanState;
   /** Named devices, paired ones included: likely sensors first, then in order of discovery. */
@@ -19,6 +19,8 @@ export interface SensorState {
   pairing: PairingState;
   /** False until the paired sensors have been read from the database. */
   isLoaded: boolean;
+  /** Why the paired sensors could not be read, or null. */
+  loadError: unknown;
   sensors: Sensor[];
   /** By sensor id. Every paired sensor has an entry. */
   connections: Record<string, ConnectionState>;
@@ -35,6 +37,7 @@ export function createSensorStore(): SensorStore {
     scanResults: [],
     pairing: { status: "idle" },
     isLoaded: false,
+    loadError: null,
     sensors: [],
     connections: {},
     telemetry: {},

@@ -4,7 +4,7 @@ import type { NtripSettings } from "./ntrip-settings";
 
 const DEFAULT_PORT = 2101;
 const MAX_PORT = 65_535;
-const MAX_FIELD_LENGTH = 300;
+export const MAX_FIELD_LENGTH = 300;
 const PRINTABLE_ASCII_PATTERN = /^[!-~]+$/;
 
 type TextField = "host" | "port" | "mountpoint" | "username" | "password";

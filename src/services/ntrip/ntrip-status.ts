@@ -15,7 +15,9 @@ export type NtripFailureCause =
   /** The mountpoint needs the rover's position, and position upload is disabled. */
   | "positionRequired"
   /** The mountpoint needs the rover's position, and the receiver has no fix. */
-  | "waitingForFix";
+  | "waitingForFix"
+  /** Reading the database or the secure store failed. */
+  | "settingsUnreadable";
 
 /**
  * Correction age is `clock.getMonotonicMs() - lastCorrectionMonotonicMs`. The state stays

@@ -27,7 +27,10 @@ interface SensorManagerOptions {
 
 /** Methods that write to the database reject if the write fails. */
 export interface SensorManager {
-  /** Loads the paired sensors and connects them. Without any, Bluetooth is not touched. */
+  /**
+   * Loads the paired sensors and connects them. Without any, Bluetooth is not touched.
+   * Never rejects: a failed read sets `loadError`, and another call retries it.
+   */
   start(): Promise<void>;
   /** Call this after the sensors table was changed elsewhere, as by "Delete all data". */
   reloadSensors(): Promise<void>;
@@ -92,14 +95,14 @@ export function createSensorManager(options: SensorManagerOptions): SensorManage
     for (const { id, bleId, kind } of sensors) {
       if (!registry.supervisors.has(id)) registry.addSensor(id, bleId, kind);
     }
-    store.setState({ sensors, isLoaded: true });
+    store.setState({ sensors, isLoaded: true, loadError: null });
     if (sensors.length > 0) watchBluetooth();
   }
 
   return {
     start() {
       isStarted = true;
-      return reloadSensors();
+      return reloadSensors().catch((loadError: unknown) => store.setState({ loadError }));
     },
     reloadSensors,
     async startScan() {
