@@ -19,6 +19,8 @@ const LABEL_GAP = 8;
 /** Moves a label's baseline so that its digits are centered on the tick. */
 const BASELINE_OFFSET = 4;
 const UNIT_OFFSET = 12;
+/** Estimated width of one character in a label. */
+const CHARACTER_WIDTH = 7;
 const LABEL_PROPS = { fontFamily: FONT_FAMILIES.regular, fontSize: FONT_SIZES.overline.size };
 
 function useTicks(axis: Axis, scale: Scale, spacing: number): { pixel: number; label: string }[] {
@@ -39,15 +41,19 @@ interface AxisProps {
   yScale: Scale;
 }
 
-/** The last label carries the unit. */
-export function HorizontalAxis({ axis, xScale, yScale }: AxisProps): ReactNode {
+/** The last label carries the unit, and moves left where it would leave the chart. */
+export function HorizontalAxis({
+  axis,
+  xScale,
+  yScale,
+  chartWidth,
+}: AxisProps & { chartWidth: number }): ReactNode {
   const colors = useColors();
   const ticks = useTicks(axis, xScale, X_TICK_SPACING);
   return ticks.map(({ pixel, label }, index) => {
     const isLast = index === ticks.length - 1;
     const text = isLast && axis.unit ? `${label} ${axis.unit}` : label;
-    const estimatedHalfWidth = text.length * 3;
-    const x = Math.min(pixel, xScale.pixels[1] + LABEL_GAP - estimatedHalfWidth);
+    const x = Math.min(pixel, chartWidth - (text.length * CHARACTER_WIDTH) / 2);
     return (
       <SvgText
         key={pixel}

@@ -71,7 +71,7 @@ export function LineChart({
               yScale={secondaryScale}
             />
           )}
-          <HorizontalAxis axis={xAxis} xScale={xScale} yScale={yScale} />
+          <HorizontalAxis chartWidth={width} axis={xAxis} xScale={xScale} yScale={yScale} />
           {referenceY !== null && (
             <Line
               x1={MARGINS.axisSide}

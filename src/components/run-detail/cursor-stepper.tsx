@@ -32,24 +32,30 @@ export function CursorStepper(props: CursorStepperProps): ReactNode {
   const { t } = useTranslation();
   const { formatInput, formatQuantity } = useFormatter();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const speed = getCursorSpeed(trace, range, useCursorTimeMs(cursors, cursorIndex));
+  const cursorTimeMs = useCursorTimeMs(cursors, cursorIndex);
+  const speed = getCursorSpeed(trace, range, cursorTimeMs);
   const name = CURSOR_LABELS[cursorIndex];
   const value = formatInput(speed);
   const unit = t(`units.${range.unit}`);
 
-  function moveToSpeed(nextSpeed: number): void {
-    const tMs = getTimeAtSpeedMs(trace, range, convertToMps(nextSpeed, range.unit));
+  const getCrossingMs = (targetSpeed: number): number | null =>
+    getTimeAtSpeedMs(trace, range, convertToMps(targetSpeed, range.unit));
+
+  /** Returns null when a step would not move the cursor. */
+  function getSteppedTimeMs(sign: StepSign): number | null {
+    const steppedSpeed = getSteppedSpeed(speed, sign, limits);
+    const tMs = steppedSpeed === null ? null : getCrossingMs(steppedSpeed);
+    return tMs === cursorTimeMs ? null : tMs;
+  }
+  const [lowerSpeedTimeMs, higherSpeedTimeMs] = [getSteppedTimeMs(-1), getSteppedTimeMs(1)];
+
+  function moveCursor(tMs: number | null): void {
     if (tMs !== null) cursors.moveToTime(cursorIndex, tMs);
   }
 
-  function stepSpeed(sign: StepSign): void {
-    const steppedSpeed = getSteppedSpeed(speed, sign, limits);
-    if (steppedSpeed !== null) moveToSpeed(steppedSpeed);
-  }
-
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === "increment") stepSpeed(1);
-    if (nativeEvent.actionName === "decrement") stepSpeed(-1);
+    if (nativeEvent.actionName === "increment") moveCursor(higherSpeedTimeMs);
+    if (nativeEvent.actionName === "decrement") moveCursor(lowerSpeedTimeMs);
   }
 
   return (
@@ -59,8 +65,8 @@ export function CursorStepper(props: CursorStepperProps): ReactNode {
         icon={Minus}
         tone="secondary"
         label={t("cursors.decrease", { name })}
-        isDisabled={getSteppedSpeed(speed, -1, limits) === null}
-        onPress={() => stepSpeed(-1)}
+        isDisabled={lowerSpeedTimeMs === null}
+        onPress={() => moveCursor(lowerSpeedTimeMs)}
       />
       <Pressable
         accessibilityRole="adjustable"
@@ -84,8 +90,8 @@ export function CursorStepper(props: CursorStepperProps): ReactNode {
         icon={Plus}
         tone="secondary"
         label={t("cursors.increase", { name })}
-        isDisabled={getSteppedSpeed(speed, 1, limits) === null}
-        onPress={() => stepSpeed(1)}
+        isDisabled={higherSpeedTimeMs === null}
+        onPress={() => moveCursor(higherSpeedTimeMs)}
       />
       {isDialogOpen && (
         <CursorSpeedDialog
@@ -93,7 +99,7 @@ export function CursorStepper(props: CursorStepperProps): ReactNode {
           initialText={value}
           unit={unit}
           limits={limits}
-          onSubmit={moveToSpeed}
+          onSubmit={(typedSpeed) => moveCursor(getCrossingMs(typedSpeed))}
           onClose={() => setIsDialogOpen(false)}
         />
       )}

@@ -13,6 +13,9 @@ import { CursorPanel } from "./cursor-panel";
 import { GCurveToggle } from "./g-curve-toggle";
 import { RunChart } from "./run-chart";
 
+/** A run that was aborted at its first sample is shorter, and has nothing to inspect. */
+const MIN_CURVE_DURATION_MS = 10;
+
 interface RunChartCardProps {
   run: Run;
   trace: readonly TracePoint[];
@@ -25,7 +28,7 @@ export function RunChartCard({ run, trace }: RunChartCardProps): ReactNode {
   // A rollout precedes the start of the clock, so the chart and the cursors leave it out.
   const timedTrace = useMemo(() => trace.filter(({ tMs }) => tMs >= 0), [trace]);
   const cursors = useCursors(timedTrace, run.unit);
-  const hasCurve = timedTrace.length > 1;
+  const hasCurve = run.durationMs >= MIN_CURVE_DURATION_MS;
 
   return (
     <Card className="px-2 pb-2 pt-1.5">

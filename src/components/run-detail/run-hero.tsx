@@ -30,7 +30,7 @@ function StatusBadge({ run }: { run: Run }): ReactNode {
 function AccelerationResult({ run }: { run: Run }): ReactNode {
   const { getDuration } = useFormatter();
   return (
-    <View className="flex-row flex-wrap items-end gap-x-2">
+    <View className="flex-row flex-wrap items-baseline gap-x-2">
       <Figure testID="run-time" quantity={getDuration(run.durationMs)} />
       <UncertaintyButton run={run} />
     </View>
