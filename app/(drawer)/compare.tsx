@@ -17,7 +17,9 @@ export default function CompareScreen(): ReactNode {
   const candidatesQuery = useCompareCandidates(runIds, runsQuery.data?.[0]);
   const [runs, candidates] = [runsQuery.data, candidatesQuery.data];
   const error = runsQuery.error ?? candidatesQuery.error;
-  const hasRuns = runIds.length > 0 || Boolean(candidates?.otherRuns.length);
+  // Candidates kept from the previous selection exclude its runs, so they cannot show that none exist.
+  const hasRuns =
+    runIds.length > 0 || candidatesQuery.isPlaceholderData || Boolean(candidates?.otherRuns.length);
 
   function refetchQueries(): void {
     void runsQuery.refetch();

@@ -74,3 +74,12 @@ test("Share one run", async ({ app }) => {
   await openShareScreen(app);
   await app.capture("share-run");
 });
+
+test("Share an aborted run", async ({ app }) => {
+  const { page, t, getButton } = app;
+  await app.loadSampleData();
+  await getButton(new RegExp(t("run.aborted"))).click();
+  await expect(page).toHaveURL(/\/run\//);
+  await app.openRoute(`/share?runIds=${new URL(page.url()).pathname.replace("/run/", "")}`);
+  await app.capture("share-aborted");
+});

@@ -12,9 +12,7 @@ export function useComparedRuns(runIds: string[]): UseQueryResult<RunWithTrace[]
   return useQuery({
     queryKey: ["comparedRuns", runIds],
     queryFn: () => listRunsWithTraces(database, runIds),
-    // A selection with no run in common is a new comparison, which starts from the loading state.
-    placeholderData: (previousRuns) =>
-      previousRuns?.some(({ id }) => runIds.includes(id)) ? previousRuns : undefined,
+    placeholderData: keepPreviousData,
   });
 }
 

@@ -4,7 +4,12 @@ import { getTimeAtSpeedMs } from "@/timing/analysis/time-at-speed";
 import { isSameRange, type SpeedRange } from "@/timing/speed-range";
 import { getDistanceM } from "@/timing/trace";
 import { convertToMps } from "@/timing/units";
-import { getSeriesStyle, type SeriesStyle } from "./series-styles";
+import {
+  assignStyleSlots,
+  getSeriesStyle,
+  type SeriesStyle,
+  type StyleSlots,
+} from "./series-styles";
 
 const DISPLAY_RESOLUTION_MS = 10;
 
@@ -72,7 +77,10 @@ function measureDelta(run: RunWithTrace, baseline: RunWithTrace, range: SpeedRan
 }
 
 /** Compares one to four `runs` over the speeds that they share. The first is the baseline. */
-export function buildComparison(runs: readonly RunWithTrace[]): RunComparison {
+export function buildComparison(
+  runs: readonly RunWithTrace[],
+  styleSlots: StyleSlots = assignStyleSlots(runs.map(({ id }) => id)),
+): RunComparison {
   const [baseline] = runs;
   const sharedRange = getSharedRange(runs);
   const entries = runs.map((run): ComparisonEntry => {
@@ -80,7 +88,7 @@ export function buildComparison(runs: readonly RunWithTrace[]): RunComparison {
     const isBaseline = run === baseline;
     return {
       run,
-      style: getSeriesStyle(run, runs),
+      style: getSeriesStyle(run.id, styleSlots),
       range,
       result: measureSegment(run, range),
       uncertaintyMs: isSameRange(run, range) ? run.uncertaintyMs : null,

@@ -35,12 +35,17 @@ export function formatUncertainty(uncertaintyMs: number, formatter: Formatter): 
   return `± ${formatter.getDuration(Math.ceil(uncertaintyMs / 10) * 10).value}`;
 }
 
+export interface DeltaDescription {
+  text: string;
+  tone: ColorToken;
+}
+
 /** Returns the text of the delta column, or null if the entry has nothing to show there. */
 export function describeDelta(
   { delta, isBaseline, run }: ComparisonEntry,
   formatter: Formatter,
   t: TFunction,
-): { text: string; tone: ColorToken } | null {
+): DeltaDescription | null {
   if (isBaseline) return { text: t("compare.baseline"), tone: "label" };
   if (!delta) {
     return run.status === "aborted" ? { text: t("run.aborted"), tone: "destructive" } : null;
@@ -51,6 +56,16 @@ export function describeDelta(
   return { text, tone: delta.durationMs < 0 ? "accent" : "destructive" };
 }
 
+/** A distance has no stored uncertainty, so its delta is not colored as better or worse. */
+export function describeDistanceDelta(
+  { delta }: ComparisonEntry,
+  formatter: Formatter,
+): DeltaDescription | null {
+  if (!delta) return null;
+  const distance = formatter.formatQuantity(formatter.getDistance(delta.distanceM));
+  return { text: delta.distanceM > 0 ? `+${distance}` : distance, tone: "secondary" };
+}
+
 export function listNoteMessages(
   comparison: RunComparison,
   formatter: Formatter,
@@ -58,9 +73,4 @@ export function listNoteMessages(
 ): string[] {
   const range = formatSharedRange(comparison, formatter, t);
   return listComparisonNotes(comparison).map((note) => t(`compare.notes.${note}`, { range }));
-}
-
-export function formatDistanceDelta(deltaM: number, formatter: Formatter): string {
-  const distance = formatter.formatQuantity(formatter.getDistance(deltaM));
-  return deltaM > 0 ? `+${distance}` : distance;
 }

@@ -13,50 +13,75 @@ import type { ComparisonEntry, RunComparison } from "./build-comparison";
 import { hasMixedRanges, hasMixedValues } from "./comparison-notes";
 import {
   describeDelta,
-  formatDistanceDelta,
+  describeDistanceDelta,
   formatResultTime,
   formatUncertainty,
   getRunTitle,
+  type DeltaDescription,
 } from "./comparison-text";
 import { SeriesMark } from "./series-mark";
 
 function TimeCell({ entry }: { entry: ComparisonEntry }): ReactNode {
   const formatter = useFormatter();
-  const { result, run, uncertaintyMs } = entry;
   return (
     <View className="items-end gap-0.5">
       <Text variant="row" isTabular>
         {formatResultTime(entry, formatter)}
       </Text>
-      {result && run.direction === "decel" && (
-        <Text weight="semibold" isTabular>
-          {formatter.formatQuantity(formatter.getDistance(result.distanceM))}
-        </Text>
-      )}
-      {uncertaintyMs !== null && (
+      {entry.uncertaintyMs !== null && (
         <Text variant="caption" isTabular>
-          {formatUncertainty(uncertaintyMs, formatter)}
+          {formatUncertainty(entry.uncertaintyMs, formatter)}
         </Text>
       )}
     </View>
   );
 }
 
-function DeltaCell({ entry }: { entry: ComparisonEntry }): ReactNode {
+interface ValueLineProps {
+  hasDeltaColumn: boolean;
+  delta: DeltaDescription | null;
+  children: ReactNode;
+}
+
+/** A value with its delta beside it, or below it on a compact screen. */
+function ValueLine({ hasDeltaColumn, delta, children }: ValueLineProps): ReactNode {
+  const { isCompact } = useLayout();
+  return (
+    <View className={isCompact ? "items-end gap-0.5" : "flex-row justify-end gap-1.5"}>
+      {children}
+      {hasDeltaColumn && (
+        <View className="min-w-[72px] items-end">
+          {delta && (
+            <Text weight="semibold" tone={delta.tone} isTabular>
+              {delta.text}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function ResultValues({
+  entry,
+  hasDeltas,
+}: {
+  entry: ComparisonEntry;
+  hasDeltas: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const description = describeDelta(entry, formatter, t);
   return (
-    <View className="min-w-[72px] items-end gap-0.5">
-      {description && (
-        <Text weight="semibold" tone={description.tone} isTabular>
-          {description.text}
-        </Text>
-      )}
-      {entry.delta && entry.run.direction === "decel" && (
-        <Text tone="secondary" isTabular>
-          {formatDistanceDelta(entry.delta.distanceM, formatter)}
-        </Text>
+    <View className="gap-1">
+      <ValueLine hasDeltaColumn={hasDeltas} delta={describeDelta(entry, formatter, t)}>
+        <TimeCell entry={entry} />
+      </ValueLine>
+      {entry.result && entry.run.direction === "decel" && (
+        <ValueLine hasDeltaColumn={hasDeltas} delta={describeDistanceDelta(entry, formatter)}>
+          <Text variant="row" isTabular>
+            {formatter.formatQuantity(formatter.getDistance(entry.result.distanceM))}
+          </Text>
+        </ValueLine>
       )}
     </View>
   );
@@ -71,7 +96,6 @@ interface ResultTableProps {
 export function ResultTable({ comparison, onPressEntry }: ResultTableProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isCompact } = useLayout();
   return (
     <CardGroup>
       {comparison.entries.map((entry) => {
@@ -95,12 +119,7 @@ export function ResultTable({ comparison, onPressEntry }: ResultTableProps): Rea
               )
             }
             leading={<SeriesMark {...entry.style} />}
-            trailing={
-              <View className={isCompact ? "items-end gap-0.5" : "flex-row gap-1.5"}>
-                <TimeCell entry={entry} />
-                {comparison.sharedRange && <DeltaCell entry={entry} />}
-              </View>
-            }
+            trailing={<ResultValues entry={entry} hasDeltas={comparison.sharedRange !== null} />}
             accessibilityHint={t("compare.runHint")}
             onPress={() => onPressEntry(entry)}
           />

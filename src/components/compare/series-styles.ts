@@ -1,5 +1,4 @@
 import type { Series } from "@/components/charts/chart-series";
-import type { Run } from "@/database/schema";
 
 export type SeriesStyle = Pick<Series, "tone" | "dashes">;
 
@@ -11,8 +10,20 @@ const SERIES_STYLES: SeriesStyle[] = [
   { tone: "warning", dashes: [10, 5, 0.5, 5] },
 ];
 
-/** Assigns styles by date, so that they survive a change of baseline and match the shared image. */
-export function getSeriesStyle(run: Run, runs: readonly Run[]): SeriesStyle {
-  const olderRuns = runs.filter((other) => other.startedAt + other.id < run.startedAt + run.id);
-  return SERIES_STYLES[olderRuns.length];
+/** The id of the run that uses each series style, or null where a style is unused. */
+export type StyleSlots = readonly (string | null)[];
+
+/** Keeps each of `runIds` in its slot of `previousSlots`, and gives a new run the first free one. */
+export function assignStyleSlots(runIds: string[], previousSlots: StyleSlots = []): StyleSlots {
+  const slots = SERIES_STYLES.map(
+    (_, index) => runIds.find((runId) => runId === previousSlots[index]) ?? null,
+  );
+  for (const runId of runIds) {
+    if (!slots.includes(runId)) slots[slots.indexOf(null)] = runId;
+  }
+  return slots;
+}
+
+export function getSeriesStyle(runId: string, slots: StyleSlots): SeriesStyle {
+  return SERIES_STYLES[slots.indexOf(runId)];
 }

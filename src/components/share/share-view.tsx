@@ -21,7 +21,7 @@ interface ShareViewProps {
 export function ShareView({ header, runs }: ShareViewProps): ReactNode {
   const { t } = useTranslation();
   const captureRef = useRef<View>(null);
-  const { isSharing, shareView } = useShareImage(captureRef, runs);
+  const shareTask = useShareImage(captureRef, runs);
   const card = runs.length === 1 ? <RunCard run={runs[0]} /> : <ComparisonCard runs={runs} />;
   return (
     <View className="flex-1 overflow-hidden">
@@ -41,9 +41,9 @@ export function ShareView({ header, runs }: ShareViewProps): ReactNode {
           <Button
             label={t("shareCard.share")}
             icon={Share}
-            isBusy={isSharing}
+            isBusy={shareTask.state.status === "running"}
             className="flex-1"
-            onPress={shareView}
+            onPress={shareTask.start}
           />
         }
       >
