@@ -73,6 +73,8 @@ export function NearbyDevices(): ReactNode {
   if (bluetoothState !== "on" && bluetoothState !== "unknown") return null;
   const isIdle = scanStatus === "idle" || scanStatus === "waiting";
   if (isIdle && devices.length === 0) return hasSensors ? null : <PairingIntroduction />;
+  const isEveryResultPaired = scanResults.length > 0 && devices.length === 0;
+  if (scanStatus === "finished" && isEveryResultPaired) return null;
 
   return (
     <>

@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { joinDetails } from "@/components/runs/join-details";
 import { Badge } from "@/components/ui/badge";
-import { Button } from "@/components/ui/button";
+import { Button, type ButtonProps } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { usePhoneGps } from "@/hooks/use-active-source";
+import { useDeviceServices } from "@/hooks/use-device-services";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLayout } from "@/hooks/use-layout";
 import { useLiveSignal } from "@/hooks/use-live-signal";
@@ -25,10 +26,25 @@ export function PhoneGpsRow(): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity, getAccuracy, getRate } = useFormatter();
   const { isCompact } = useLayout();
-  const { source, status } = usePhoneGps();
+  const { system } = useDeviceServices();
+  const { source, status, requestAccess, refreshStatus } = usePhoneGps();
   const signal = useLiveSignal(status === "granted" ? source : null);
   const isPreferred = useSourcePreference() === "phone";
   const setPreference = useSetSourcePreference();
+
+  const openSettings = { label: t("common.openSettings"), onPress: system.openAppSettings };
+  const actionsByStatus: Record<typeof status, ButtonProps> = {
+    granted: { label: t("sensors.phone.prefer"), onPress: () => setPreference.mutate("phone") },
+    undetermined: { label: t("sensors.phone.allow"), onPress: requestAccess },
+    denied: openSettings,
+    approximate: openSettings,
+    servicesOff: { ...openSettings, onPress: system.openLocationSettings },
+    failed: { label: t("common.retry"), onPress: refreshStatus },
+  };
+  const clearPreference = {
+    label: t("sensors.phone.clearPreference"),
+    onPress: () => setPreference.mutate("automatic"),
+  };
 
   const accuracyCm = signal?.sample.accuracyCm;
   const figures = joinDetails([
@@ -44,11 +60,10 @@ export function PhoneGpsRow(): ReactNode {
       leading={!isCompact && <IconTile icon={Smartphone} tone={signal ? "accent" : "secondary"} />}
       action={
         <Button
-          label={t(isPreferred ? "sensors.phone.clearPreference" : "sensors.phone.prefer")}
           variant="link"
           size="small"
           className="-mr-2 max-w-36"
-          onPress={() => setPreference.mutate(isPreferred ? "automatic" : "phone")}
+          {...(isPreferred ? clearPreference : actionsByStatus[status])}
         />
       }
     />

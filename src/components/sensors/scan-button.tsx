@@ -37,7 +37,7 @@ export function ScanButton(): ReactNode {
       className="flex-1"
       // After a denial the button stays enabled, because Android can show its prompt again.
       isDisabled={bluetoothState === "off" || bluetoothState === "unsupported"}
-      onPress={isScanning ? sensorManager.stopScan : startScan}
+      onPress={isScanning ? sensorManager.finishScan : startScan}
     />
   );
 }

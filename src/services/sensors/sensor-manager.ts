@@ -36,6 +36,9 @@ export interface SensorManager {
   reloadSensors(): Promise<void>;
   /** Requests the Bluetooth permission, then scans for 15 s as soon as Bluetooth is on. */
   startScan(): Promise<void>;
+  /** Ends the scan early and keeps its results. */
+  finishScan(): void;
+  /** Ends the scan and discards its results, which would be outdated when shown again. */
   stopScan(): void;
   /** Never rejects. Cancels the pairing of any other device. */
   pair: SensorPairer["pair"];
@@ -109,6 +112,7 @@ export function createSensorManager(options: SensorManagerOptions): SensorManage
       await scanner.start();
       watchBluetooth();
     },
+    finishScan: scanner.finish,
     stopScan: scanner.stop,
     pair(device) {
       // Android connects unreliably during a scan.

@@ -13,6 +13,7 @@ export interface SensorScanner {
   start(): Promise<void>;
   /** Ends a running scan early and keeps its results. */
   finish(): void;
+  /** Ends the scan and discards its results, except for a device that is being paired. */
   stop(): void;
   handleBluetoothChange(): void;
 }
@@ -68,6 +69,13 @@ export function createSensorScanner(sensorSource: SensorSource, store: SensorSto
     if (stopRadioScan) endScan({ status: "finished" });
   }
 
+  function stop(): void {
+    const { pairing } = store.getState();
+    const pairingBleId = pairing.status === "pairing" ? pairing.bleId : null;
+    for (const bleId of results.keys()) if (bleId !== pairingBleId) results.delete(bleId);
+    endScan({ status: "idle" });
+  }
+
   function handleBluetoothChange(): void {
     const { bluetoothState, scan } = store.getState();
     if (bluetoothState === "on") {
@@ -87,7 +95,7 @@ export function createSensorScanner(sensorSource: SensorSource, store: SensorSto
       handleBluetoothChange();
     },
     finish,
-    stop: () => endScan({ status: "idle" }),
+    stop,
     handleBluetoothChange,
   };
 }
