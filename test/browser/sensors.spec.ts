@@ -4,7 +4,7 @@ import { test } from "../../scripts/support/preview-app";
 import { pairDevice } from "../support/sensor-preview";
 
 test("a paired receiver times a run", async ({ app }) => {
-  const { page, t, getButton, getText, openRoute } = app;
+  const { page, t, getButton, openRoute } = app;
   await app.loadSampleData();
   await page.evaluate(() => splitlineDev.store.setState({ scenario: "acceleration" }));
   await getButton(t("navigation.sensors")).click();
