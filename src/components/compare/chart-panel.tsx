@@ -11,12 +11,12 @@ import { formatSharedRange } from "./comparison-text";
 import { OverlayChart, type ChartView } from "./overlay-chart";
 
 const CHART_HEIGHT = 214;
-const LANDSCAPE_CHART_HEIGHT = 170;
+const COMPACT_CHART_HEIGHT = 170;
 
 export function ChartPanel({ comparison }: { comparison: RunComparison }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isLandscape } = useLayout();
+  const { isCompact, isLandscape } = useLayout();
   const [selectedView, setSelectedView] = useState<ChartView>("speed");
   const hasDeltas = comparison.sharedRange !== null && comparison.entries.length > 1;
   const views: ChartView[] = hasDeltas ? ["speed", "delta", "g"] : ["speed", "g"];
@@ -40,7 +40,7 @@ export function ChartPanel({ comparison }: { comparison: RunComparison }): React
         <OverlayChart
           comparison={comparison}
           view={view}
-          height={isLandscape ? LANDSCAPE_CHART_HEIGHT : CHART_HEIGHT}
+          height={isCompact || isLandscape ? COMPACT_CHART_HEIGHT : CHART_HEIGHT}
         />
       </Card>
     </>

@@ -54,7 +54,9 @@ function Headline({ run }: RunProps): ReactNode {
             : run.uncertaintyMs !== null && formatUncertainty(run.uncertaintyMs, formatter)}
         </CardText>
       </View>
-      <CardText variant="row">{joinDetails([run.vehicleName, run.name])}</CardText>
+      <CardText variant="row" className="mt-1">
+        {joinDetails([run.vehicleName, run.name])}
+      </CardText>
       {run.abortReason && (
         <CardText weight="semibold" tone="destructive">
           {t("live.abortedTitle", { reason: t(`abortReasons.${run.abortReason}`) })}
