@@ -4,16 +4,21 @@ import { createRunResult } from "./run-result";
 import { getRunThresholds } from "./run-thresholds";
 import type { AccelerometerSample, RunConfig, RunEngine, RunEngineState } from "./types";
 
-/** History kept while armed. The accelerometer fit uses all of it. */
+/** History kept before a start. The accelerometer fit needs about 10 s of it. */
 const HISTORY_MS = 15_000;
 
-/** Removes entries in batches, so that the amortized cost per entry is constant. */
-function trimHistory(entries: { timeMs: number }[]): void {
-  if (entries.length === 0) return;
-  const oldestMs = entries[entries.length - 1].timeMs - HISTORY_MS;
-  if (entries[0].timeMs > oldestMs - HISTORY_MS) return;
+/** Removes entries from long before `referenceMs`, in batches, at a constant amortized cost. */
+function trimHistory(entries: { timeMs: number }[], referenceMs: number): void {
+  const oldestMs = referenceMs - HISTORY_MS;
+  if (entries.length === 0 || entries[0].timeMs > oldestMs - HISTORY_MS) return;
   const expiredCount = entries.findIndex((entry) => entry.timeMs >= oldestMs);
   entries.splice(0, expiredCount);
+}
+
+/** Rounds to 1 ms and 1 mm/s, so that an export of the stored samples replays to the same result. */
+function roundSample(sample: SpeedSample): SpeedSample {
+  const speedMps = Math.round(sample.speedMps * 1000) / 1000;
+  return { ...sample, timeMs: Math.round(sample.timeMs), speedMps };
 }
 
 export function createRunEngine(config: RunConfig): RunEngine {
@@ -40,17 +45,25 @@ export function createRunEngine(config: RunConfig): RunEngine {
     return { phase: progress.phase, elapsedMs, liveTrace: points };
   }
 
+  function trimSamples(): void {
+    const progress = tracker.getProgress();
+    const reference = progress.phase === "armed" ? samples.at(-1) : progress.startSample;
+    if (!reference) return;
+    trimHistory(samples, reference.timeMs);
+    trimHistory(receivedSamples, reference.timeMs);
+  }
+
   return {
     getState: () => state,
 
     addSample(sample) {
       if (state.phase === "finished") return;
       const wasArmed = state.phase === "armed";
-      // Whole milliseconds, so that the stored samples replay to the same result.
-      tracker.addSample({ ...sample, timeMs: Math.round(sample.timeMs) });
+      tracker.addSample(roundSample(sample));
       state = deriveState();
-      // The sample that ends a false start can still be rolled back, and the run with it.
-      if (wasArmed && state.phase === "armed") [samples, receivedSamples].forEach(trimHistory);
+      // Trimming waits for a start or a second armed sample: the sample that ends a false start can
+      // still be rolled back, which resumes the run.
+      if (wasArmed) trimSamples();
     },
 
     addAccelerometerSample(sample) {
@@ -59,7 +72,7 @@ export function createRunEngine(config: RunConfig): RunEngine {
       if (!Number.isFinite(timeMs + xMps2 + yMps2 + zMps2)) return;
       if (timeMs <= (accelerometerSamples.at(-1)?.timeMs ?? -Infinity)) return;
       accelerometerSamples.push(sample);
-      if (state.phase === "armed") trimHistory(accelerometerSamples);
+      if (state.phase === "armed") trimHistory(accelerometerSamples, timeMs);
     },
 
     interrupt(reason) {

@@ -4,7 +4,7 @@ import { convertToMps } from "./units";
 
 /** GNSS speed never reads exactly 0, and the body oscillates by up to 2 km/h after a stop. */
 export const STOP_DETECTION_MPS = convertToMps(2.5, "kmh");
-/** Absorbs the rounding of a speed that was converted from km/h or exported to three decimals. */
+/** Absorbs the rounding of a speed to 1 mm/s. */
 export const SPEED_EPSILON_MPS = 0.001;
 
 /** A run's range in m/s, with the speeds at which its start and its finish are detected. */

@@ -46,7 +46,7 @@ export function createRunTracker(source: SourceKind, thresholds: RunThresholds):
   }
 
   function isLastSampleFinish(): boolean {
-    return progress.phase === "finalizing" && progress.finishSample === samples.at(-1);
+    return progress.phase === "finalizing" && progressBeforeLastSample.phase !== "finalizing";
   }
 
   function isLastSampleOutlier(next: SpeedSample): boolean {

@@ -46,7 +46,7 @@ function fitRamp(
   let chiSquared = 0;
   for (const { timeMs, speedMps, weight } of points) {
     const modelMps = (product / norm) * getRampShape(timeMs - launchMs, riseMs);
-    chiSquared += weight * (speedMps - Math.hypot(modelMps, restMps)) ** 2;
+    chiSquared += weight * (speedMps - Math.sqrt(modelMps ** 2 + restMps ** 2)) ** 2;
   }
   return { launchMs, chiSquared };
 }

@@ -9,7 +9,7 @@ import type { SourceKind } from "../types";
 import type { SmoothedPoint } from "./smoothing";
 
 /** Receivers stamp a fix with GNSS time. Phone and OBD timestamps jitter. */
-const TIMESTAMP_SIGMA_MS: Record<SourceKind, number> = { gnss: 2, rtk: 2, obd: 5, internal: 8 };
+const TIMESTAMP_SIGMA_MS: Record<SourceKind, number> = { gnss: 2, rtk: 2, obd: 7, internal: 8 };
 /** Spread of the time by which first motion precedes the straight line of a launch. */
 export const LAUNCH_RISE_SIGMA_MS = 14;
 const SLOPE_HALF_WINDOW_MS = 100;

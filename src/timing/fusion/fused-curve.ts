@@ -16,6 +16,8 @@ const MAX_ACCELEROMETER_INTERVAL_MS = 150;
 const REST_NOISE_MPS = 0.35;
 /** More variation across the axis means a bend, a rough road or a phone that moves. */
 const MAX_ACROSS_MPS2 = 0.3;
+/** Vibration alone causes this much. More makes the curve less trustworthy in proportion. */
+const RIGID_ACROSS_MPS2 = 0.17;
 const MIN_ALONG_TO_ACROSS_RATIO = 2;
 const MAX_REDUCED_CHI_SQUARED = 4;
 /** The accelerometer only fills long intervals: a faster source needs no help. */
@@ -71,5 +73,7 @@ export function createFusedCurve(
 
   // The steady-state variance of a smoothed random walk that is observed once a second.
   const variance = (LOW_RATE_NOISE_MPS * Math.sqrt(RANDOM_WALK_RATE)) / 2;
-  return { points: curve, sigmaMps: Math.sqrt(variance * Math.max(1, reducedChiSquared)) };
+  const misfitFactor = Math.sqrt(Math.max(1, reducedChiSquared));
+  const mountFactor = Math.max(1, axis.acrossMps2 / RIGID_ACROSS_MPS2);
+  return { points: curve, sigmaMps: Math.sqrt(variance) * misfitFactor * mountFactor };
 }

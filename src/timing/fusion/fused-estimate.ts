@@ -1,4 +1,5 @@
 import { cropPoints, type RunEstimate } from "../estimation/run-estimate";
+import { interpolate } from "../numerics/scalar";
 import type { SpeedPoint } from "../numerics/speed-line";
 import { getRunThresholds } from "../run-thresholds";
 import type { AccelerometerSample, RunConfig } from "../types";
@@ -29,12 +30,16 @@ export function refineWithAccelerometer(
     : findCrossing(curve, toMps, sign, gpsEndMs);
   if (!start || !end || end.timeMs <= start.timeMs) return null;
 
+  // A slight swing of the mount passes every check. Weighting the two estimates by inverse variance
+  // keeps it from raising the error above that of GPS alone.
+  const sigmaMs = Math.hypot(start.sigmaMs, end.sigmaMs, LAG_SIGMA_MS);
+  const gpsShare = sigmaMs ** 2 / (sigmaMs ** 2 + gpsEstimate.sigmaMs ** 2);
   return {
     points: cropPoints(
       curve.points.map(({ timeMs, speedMps }) => ({ timeMs, speedMps: Math.max(0, speedMps) })),
-      { timeMs: start.timeMs, speedMps: fromMps },
-      { timeMs: end.timeMs, speedMps: toMps },
+      { timeMs: interpolate(start.timeMs, gpsStartMs, gpsShare), speedMps: fromMps },
+      { timeMs: interpolate(end.timeMs, gpsEndMs, gpsShare), speedMps: toMps },
     ),
-    sigmaMs: Math.hypot(start.sigmaMs, end.sigmaMs, LAG_SIGMA_MS),
+    sigmaMs,
   };
 }

@@ -6,8 +6,8 @@ import { extrapolateToZeroMs } from "../estimation/zero-speed";
 import type { SpeedPoint } from "../numerics/speed-line";
 import type { FusedCurve } from "./fused-curve";
 
-/** An event of the fused curve is at most one fix away from the same event of the fixes. */
-const MAX_EVENT_SHIFT_MS = 1000;
+/** Interpolating fixes 1 s apart is rarely off by more, so a larger shift means a wrong fit. */
+const MAX_EVENT_SHIFT_MS = 650;
 /** The means of five equally likely bands of a normal distribution, in standard deviations. */
 const NORMAL_BAND_MEANS = [-1.4, -0.53, 0, 0.53, 1.4];
 /** The curve is surely moving at this speed, despite the error of its level. */
@@ -17,6 +17,8 @@ const CURVE_NOISE_MPS = 0.02;
 const LAUNCH_CONDITIONS = { restMps: 0, noiseMps: CURVE_NOISE_MPS, maxRiseMs: 200 };
 /** The level of the curve at rest is read in this interval before the launch. */
 const REST_WINDOW = { fromMs: 500, toMs: 150 };
+/** A curve that wanders while the vehicle stands comes from a phone that moves. */
+const STANDSTILL = { durationMs: 2000, maxSpanMps: 0.2 };
 
 export interface FusedEvent {
   timeMs: number;
@@ -75,6 +77,14 @@ export function findZeroSpeed(
 export function findLaunch(curve: FusedCurve, expectedMs: number): FusedEvent | null {
   const line = findZeroSpeed(curve, 1, expectedMs);
   if (!line) return null;
+  const standstillMps = curve.points
+    .filter(
+      ({ timeMs }) =>
+        timeMs >= line.timeMs - STANDSTILL.durationMs && timeMs <= line.timeMs - REST_WINDOW.toMs,
+    )
+    .map((point) => point.speedMps);
+  if (Math.max(...standstillMps) - Math.min(...standstillMps) > STANDSTILL.maxSpanMps) return null;
+
   // The curve is slightly off zero at rest. Its shape, not its level, marks the launch.
   const restPoints = curve.points.filter(
     ({ timeMs }) =>

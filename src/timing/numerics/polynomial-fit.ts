@@ -19,43 +19,43 @@ export function fitPolynomial(
   originMs: number,
   halfWidthMs: number,
 ): PolynomialFit | null {
-  // Weighted sums of x^n and of y x^n, where x is time scaled to the window and y is speed.
-  const sums = { count: 0, x0: 0, x1: 0, x2: 0, x3: 0, x4: 0, y: 0, yx: 0, yx2: 0, yy: 0 };
+  // With x the time scaled to the window and y the speed, xN sums weight * x^N, yN sums
+  // weight * y * x^N, and yy sums weight * y².
+  let [count, x0, x1, x2, x3, x4, y0, y1, y2, yy] = [0, 0, 0, 0, 0, 0, 0, 0, 0, 0];
   for (let index = 0; index < points.length; index += 1) {
     const x = (points[index].timeMs - originMs) / halfWidthMs;
     const weight = 1 - x * x;
     if (weight <= 0) continue;
     const y = points[index].speedMps;
     const weightedSquare = weight * x * x;
-    sums.count += 1;
-    sums.x0 += weight;
-    sums.x1 += weight * x;
-    sums.x2 += weightedSquare;
-    sums.x3 += weightedSquare * x;
-    sums.x4 += weightedSquare * x * x;
-    sums.y += weight * y;
-    sums.yx += weight * y * x;
-    sums.yx2 += weightedSquare * y;
-    sums.yy += weight * y * y;
+    count += 1;
+    x0 += weight;
+    x1 += weight * x;
+    x2 += weightedSquare;
+    x3 += weightedSquare * x;
+    x4 += weightedSquare * x * x;
+    y0 += weight * y;
+    y1 += weight * y * x;
+    y2 += weightedSquare * y;
+    yy += weight * y * y;
   }
-  if (sums.count <= degree) return null;
+  if (count <= degree) return null;
 
   // Centering removes the constant term and leaves two normal equations, for x and x².
-  const { x0, x1, x2, x3, x4, y, yx, yx2, yy } = sums;
   const linearNorm = x2 - (x1 * x1) / x0;
   const quadraticNorm = x4 - (x2 * x2) / x0;
   const crossProduct = x3 - (x1 * x2) / x0;
-  const linearProduct = yx - (y * x1) / x0;
-  const quadraticProduct = yx2 - (y * x2) / x0;
+  const linearProduct = y1 - (y0 * x1) / x0;
+  const quadraticProduct = y2 - (y0 * x2) / x0;
   const determinant = linearNorm * quadraticNorm - crossProduct ** 2;
   const quadratic =
     degree === 1 ? 0 : (linearNorm * quadraticProduct - crossProduct * linearProduct) / determinant;
   const linear = (linearProduct - quadratic * crossProduct) / linearNorm;
-  const constant = (y - linear * x1 - quadratic * x2) / x0;
+  const constant = (y0 - linear * x1 - quadratic * x2) / x0;
   return {
     speedMps: constant,
     slopeMps2: (linear * 1000) / halfWidthMs,
     weightSum: x0,
-    residualSum: Math.max(0, yy - constant * y - linear * yx - quadratic * yx2),
+    residualSum: Math.max(0, yy - constant * y0 - linear * y1 - quadratic * y2),
   };
 }
