@@ -7,6 +7,7 @@ function parseSpeeds(text: string): unknown[] {
 test.each([
   ["a clean file", "t_ms,speed_mps\n-40,0\n1200,2.5\n"],
   ["a byte order mark and CRLF", "\uFEFFt_ms,speed_mps\r\n-40,0\r\n1200,2.5\r\n"],
+  ["mixed line ends", "t_ms,speed_mps\r\n-40,0\n1200,2.5\r"],
   ["empty rows", "\nt_ms,speed_mps\n-40,0\n,\n\n1200,2.5"],
   ["letter case and spaces", " T_MS , Speed mps\n-40, 0\n1200 ,2.5"],
   ["semicolons and decimal commas", "t_ms;speed_mps\n-40;0,0\n1200;2,5"],

@@ -57,7 +57,7 @@ export function parseCsvTable(text: string, valueColumns: readonly string[]): Cs
   // Decimal commas in the data rows would mislead the delimiter detection.
   const headerLine = /^.*[a-z].*$/im.exec(text)?.[0] ?? "";
   const { delimiter } = Papa.parse(headerLine).meta;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+  const { data, errors } = Papa.parse<string[]>(text.replaceAll(/\r\n?/g, "\n"), { delimiter });
   if (errors.length > 0) throw new Error(`line ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`);
 
   const [first, ...lines] = data
