@@ -32,7 +32,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4"
+        contentContainerClassName="gap-1.5 px-4"
       >
         <Chip
           label={vehicle?.name ?? t("results.allVehicles")}

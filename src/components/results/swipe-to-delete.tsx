@@ -1,3 +1,4 @@
+import { useRecyclingState } from "@shopify/flash-list";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
@@ -36,6 +37,7 @@ export function SwipeToDelete({
   children,
 }: SwipeToDeleteProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemId]);
   useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
 
   return (
@@ -48,9 +50,12 @@ export function SwipeToDelete({
       animationOptions={ANIMATION_OPTIONS}
       containerStyle={{ borderRadius: RADII.card }}
       renderRightActions={renderDeleteBackground}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => onDelete().catch(() => swipeableRef.current?.close())}
     >
-      {children}
+      {/* The row moves with the pointer, so a release could otherwise count as a press. */}
+      <View style={{ pointerEvents: isSwiping ? "none" : "auto" }}>{children}</View>
     </Swipeable>
   );
 }

@@ -23,6 +23,15 @@ interface RunRowProps extends Partial<ListRowProps> {
   isRolloutShown?: boolean;
 }
 
+/** The number of caption characters that fit beside the sparkline and the time at 390 pt. */
+const MAX_SUBTITLE_LINE_LENGTH = 32;
+
+/** Breaks a long subtitle between its two parts, where wrapping would leave a lone last word. */
+function createSubtitle(firstPart: string, secondPart: string): string {
+  const line = joinDetails([firstPart, secondPart]);
+  return firstPart && line.length > MAX_SUBTITLE_LINE_LENGTH ? `${firstPart}\n${secondPart}` : line;
+}
+
 /** Opens Run detail unless `onPress` is given. */
 export function RunRow({
   run,
@@ -36,13 +45,15 @@ export function RunRow({
   const { isCompact } = useLayout();
   const isComplete = run.status === "complete";
   const rangeLabel = formatter.formatRange(run);
-  const subtitle = joinDetails([
+  const runDetails = joinDetails([
     run.name && rangeLabel,
     vehicleName,
     isRolloutShown && t(run.rolloutFt > 0 ? "results.withRollout" : "results.withoutRollout"),
     isComplete &&
       run.direction === "decel" &&
       formatter.formatQuantity(formatter.getDistance(run.distanceM)),
+  ]);
+  const recordingDetails = joinDetails([
     isDayHidden ? formatter.formatTime(run.startedAt) : formatter.formatDayAndTime(run.startedAt),
     run.abortReason ? t(`abortReasons.${run.abortReason}`) : t(`sources.${run.source}`),
   ]);
@@ -50,7 +61,7 @@ export function RunRow({
   return (
     <ListRow
       title={run.name ?? rangeLabel}
-      subtitle={subtitle}
+      subtitle={createSubtitle(runDetails, recordingDetails)}
       onPress={() => router.navigate(`/run/${run.id}`)}
       leading={
         !isCompact && (
