@@ -2,7 +2,21 @@ import { router } from "expo-router";
 import { act, fireEvent, screen, within } from "expo-router/testing-library";
 import { BackHandler, Platform } from "react-native";
 import { runs, samples, type Run } from "@/database/schema";
-import { createTestApp, flushUpdates, pressButton, pressDialogButton, pressElement } from "../support/render-app";
+import {
+  createTestApp,
+  flushUpdates,
+  pressButton,
+  pressDialogButton,
+  pressElement,
+} from "../support/render-app";
+
+// Views have no size in jest, so FlashList would render every row and always be at its end.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 74 }),
+}));
 
 const ABORTED = { status: "aborted", abortReason: "disconnect" } as const;
 const NEWEST_EPOCH_MS = new Date("2027-01-10T12:00").getTime();
@@ -14,7 +28,13 @@ async function createAppWithRuns(...runOverrides: Partial<Run>[]) {
   await app.addVehicle({ id: "daily", name: "Daily" });
   for (const [index, overrides] of runOverrides.entries()) {
     const startedAt = new Date(NEWEST_EPOCH_MS - index * 60_000).toISOString();
-    await app.addRun({ vehicleId: "track", id: `run-${index}`, name: `Run ${index}`, startedAt, ...overrides });
+    await app.addRun({
+      vehicleId: "track",
+      id: `run-${index}`,
+      name: `Run ${index}`,
+      startedAt,
+      ...overrides,
+    });
   }
   return app;
 }
@@ -115,7 +135,11 @@ describe("list", () => {
 
 describe("filters", () => {
   test("Best times lists the fastest complete run", async () => {
-    await launchWithRuns({ durationMs: 6000 }, { durationMs: 5000 }, { ...ABORTED, durationMs: 900 });
+    await launchWithRuns(
+      { durationMs: 6000 },
+      { durationMs: 5000 },
+      { ...ABORTED, durationMs: 900 },
+    );
 
     await pressButton("Best times");
 

@@ -3,7 +3,10 @@ import { createDayItems } from "./list-items";
 
 function createRun(id: string, status: "complete" | "aborted", localTime = "2027-01-10T12:00") {
   const startedAt = new Date(localTime).toISOString();
-  return { ...createLinearRunRecord({ id, vehicleId: "car", status, startedAt }).run, isBest: false };
+  return {
+    ...createLinearRunRecord({ id, vehicleId: "car", status, startedAt }).run,
+    isBest: false,
+  };
 }
 
 function listItemTypes(runs: ReturnType<typeof createRun>[], expandedRunIds: string[] = []) {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View, type AccessibilityActionEvent } from "react-native";
 import { RunRow } from "@/components/runs/run-row";
 import { Icon } from "@/components/ui/icon";
+import type { ListRowProps } from "@/components/ui/list-row";
 import { useDeleteRun } from "@/hooks/use-delete-run";
 import type { RunSelection } from "@/hooks/use-results-selection";
 import { SwipeToDelete } from "./swipe-to-delete";
@@ -34,34 +35,30 @@ export function ResultRow({ selection, ...rowProps }: ResultRowProps): ReactNode
     if (nativeEvent.actionName === "select") toggleRun();
   }
 
+  const modeProps: Partial<ListRowProps> = selection.isActive
+    ? {
+        role: "checkbox",
+        "aria-checked": isSelected,
+        isHighlighted: isSelected,
+        leading: <Checkbox isChecked={isSelected} />,
+        onPress: toggleRun,
+      }
+    : {
+        accessibilityActions: [
+          { name: "delete", label: t("common.delete") },
+          { name: "select", label: t("results.selection.select") },
+        ],
+        onAccessibilityAction: handleAccessibilityAction,
+      };
+
   return (
     <SwipeToDelete
       itemId={runId}
       isEnabled={!selection.isActive}
       onDelete={() => deleteRun.mutateAsync(runId)}
-    >
-      {selection.isActive ? (
-        <RunRow
-          {...rowProps}
-          role="checkbox"
-          aria-checked={isSelected}
-          isHighlighted={isSelected}
-          leading={<Checkbox isChecked={isSelected} />}
-          onPress={toggleRun}
-          // Without a handler, releasing the long press that selected the row would deselect it.
-          onLongPress={toggleRun}
-        />
-      ) : (
-        <RunRow
-          {...rowProps}
-          onLongPress={toggleRun}
-          accessibilityActions={[
-            { name: "delete", label: t("common.delete") },
-            { name: "select", label: t("results.selection.select") },
-          ]}
-          onAccessibilityAction={handleAccessibilityAction}
-        />
+      renderRow={(isSwiping) => (
+        <RunRow {...rowProps} {...modeProps} disabled={isSwiping} onLongPress={toggleRun} />
       )}
-    </SwipeToDelete>
+    />
   );
 }

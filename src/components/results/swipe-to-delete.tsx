@@ -1,17 +1,19 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { useLayoutEffect, useRef, type ReactNode } from "react";
-import { View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { useLayoutEffect, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import { Icon } from "@/components/ui/icon";
-import { RADII } from "@/theme/tokens";
+import { useLayout } from "@/hooks/use-layout";
 
-/** A shorter swipe springs back. */
-const DELETE_THRESHOLD = 120;
-/** Excludes the strip in which the drawer's edge swipe starts: its `swipeEdgeWidth` is 32. */
-const HIT_SLOP = { left: -32 };
-/** Stiffer than the default spring, because the deletion waits for the animation to end. */
-const ANIMATION_OPTIONS = { mass: 1, stiffness: 1600, damping: 80 };
+const ACTIVATION_DISTANCE = 12;
+/** A shorter swipe slides back. */
+const DELETE_DISTANCE = 120;
+/** The release velocity counts as this much further travel, so that a flick also deletes. */
+const PROJECTION_S = 0.05;
+const SLIDE_ANIMATION = { duration: 160 };
 
 interface SwipeToDeleteProps {
   /** Changes when the list recycles this row for another item. */
@@ -19,43 +21,61 @@ interface SwipeToDeleteProps {
   isEnabled: boolean;
   /** The row slides back if the promise rejects. */
   onDelete(): Promise<void>;
-  children: ReactNode;
-}
-
-function renderDeleteBackground(): ReactNode {
-  return (
-    <View className="flex-1 items-end justify-center rounded-card bg-destructive pr-7">
-      <Icon icon={Trash2} tone="canvas" />
-    </View>
-  );
+  /** The row must ignore presses while `isSwiping`, because it stays under the pointer. */
+  renderRow(isSwiping: boolean): ReactNode;
 }
 
 export function SwipeToDelete({
   itemId,
   isEnabled,
   onDelete,
-  children,
+  renderRow,
 }: SwipeToDeleteProps): ReactNode {
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const { contentWidth } = useLayout();
+  const offsetX = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemId]);
-  useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
+  useLayoutEffect(() => offsetX.set(0), [itemId, offsetX]);
+
+  function slideBack(): void {
+    offsetX.set(
+      withTiming(0, SLIDE_ANIMATION, (isFinished) => {
+        if (isFinished) scheduleOnRN(setIsSwiping, false);
+      }),
+    );
+  }
+
+  function deleteItem(): void {
+    onDelete().catch(slideBack);
+  }
+
+  const panGesture = Gesture.Pan()
+    .enabled(isEnabled)
+    // Only leftward movement activates it: the drawer's edge swipe and scrolling are unaffected.
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetX(ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onUpdate(({ translationX }) => offsetX.set(Math.min(0, translationX)))
+    .onEnd(({ translationX, velocityX }, isReleased) => {
+      if (isReleased && translationX + velocityX * PROJECTION_S < -DELETE_DISTANCE) {
+        offsetX.set(withTiming(-contentWidth, SLIDE_ANIMATION, () => scheduleOnRN(deleteItem)));
+      } else {
+        scheduleOnRN(slideBack);
+      }
+    });
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+  const backgroundStyle = useAnimatedStyle(() => ({ opacity: offsetX.get() < 0 ? 1 : 0 }));
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      enabled={isEnabled}
-      hitSlop={HIT_SLOP}
-      rightThreshold={DELETE_THRESHOLD}
-      overshootRight={false}
-      animationOptions={ANIMATION_OPTIONS}
-      containerStyle={{ borderRadius: RADII.card }}
-      renderRightActions={renderDeleteBackground}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
-      onSwipeableOpen={() => onDelete().catch(() => swipeableRef.current?.close())}
-    >
-      {/* The row moves with the pointer, so a release could otherwise count as a press. */}
-      <View style={{ pointerEvents: isSwiping ? "none" : "auto" }}>{children}</View>
-    </Swipeable>
+    <View className="overflow-hidden rounded-card">
+      <Animated.View style={[StyleSheet.absoluteFill, backgroundStyle]}>
+        <View className="flex-1 items-end justify-center bg-destructive pr-7">
+          <Icon icon={Trash2} tone="canvas" />
+        </View>
+      </Animated.View>
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={rowStyle}>{renderRow(isSwiping)}</Animated.View>
+      </GestureDetector>
+    </View>
   );
 }

@@ -1,4 +1,8 @@
-import { createTestRun, openDatabaseWithRuns, TEST_VEHICLE } from "../../../test/support/file-fixtures";
+import {
+  createTestRun,
+  openDatabaseWithRuns,
+  TEST_VEHICLE,
+} from "../../../test/support/file-fixtures";
 import { createVehicle } from "../../../test/support/run-fixtures";
 import type { Run } from "../schema";
 import { listRunGroups } from "./run-groups";
@@ -34,7 +38,7 @@ test.each<Partial<Run>>([{ fromSpeed: 50 }, { toSpeed: 200 }, { unit: "mph" }, {
 test.each<Partial<Run>>([
   { status: "aborted" },
   { qualityFlags: ["fewSamples"] },
-  { qualityFlags: ["lowAccuracy", "wheelSlip"] },
+  { qualityFlags: ["poorAccuracy", "wheelSlip"] },
 ])("a run with %j is counted but is not the best", async (defect) => {
   const database = await openWithRuns(defect);
 
@@ -42,7 +46,7 @@ test.each<Partial<Run>>([
 });
 
 test("a run flagged only for accuracy can be the best", async () => {
-  const database = await openWithRuns(SLOW_RUN, { ...FAST_RUN, qualityFlags: ["lowAccuracy"] });
+  const database = await openWithRuns(SLOW_RUN, { ...FAST_RUN, qualityFlags: ["poorAccuracy"] });
 
   expect(await listRunGroups(database)).toMatchObject([{ bestRun: FAST_RUN }]);
 });

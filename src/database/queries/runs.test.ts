@@ -1,11 +1,22 @@
-import { createTestRun, openDatabaseWithRuns, TEST_VEHICLE } from "../../../test/support/file-fixtures";
+import {
+  createTestRun,
+  openDatabaseWithRuns,
+  TEST_VEHICLE,
+} from "../../../test/support/file-fixtures";
 import { openMemoryConnection, openMemoryDatabase } from "../../../test/support/memory-database";
 import { createVehicle } from "../../../test/support/run-fixtures";
 import type { Database } from "../client";
 import { samples, type Run } from "../schema";
 import { listRunGroups } from "./run-groups";
 import { insertRunRecord } from "./run-records";
-import { deleteRuns, findLastCompleteRun, listBestRuns, listRecentTimes, listRunIds, listRuns } from "./runs";
+import {
+  deleteRuns,
+  findLastCompleteRun,
+  listBestRuns,
+  listRecentTimes,
+  listRunIds,
+  listRuns,
+} from "./runs";
 import { insertActiveVehicle } from "./vehicles";
 
 const range = { fromSpeed: 0, toSpeed: 100, unit: "kmh" } as const;
@@ -32,7 +43,10 @@ describe("listRuns", () => {
 
   test("continues after the cursor when start times are equal", async () => {
     const startedAt = "2027-01-10T14:32:00.000Z";
-    const database = await openWithRuns({ id: "z" }, ...["a", "b", "c"].map((id) => ({ id, startedAt })));
+    const database = await openWithRuns(
+      { id: "z" },
+      ...["a", "b", "c"].map((id) => ({ id, startedAt })),
+    );
 
     const firstPage = await listRuns(database, {}, 2);
     const secondPage = await listRuns(database, {}, 2, firstPage[1]);
@@ -49,7 +63,12 @@ describe("listRuns", () => {
   });
 
   test("filters by both speeds and the unit of a range", async () => {
-    const database = await openWithRuns({ id: "match" }, { fromSpeed: 50 }, { toSpeed: 200 }, { unit: "mph" });
+    const database = await openWithRuns(
+      { id: "match" },
+      { fromSpeed: 50 },
+      { toSpeed: 200 },
+      { unit: "mph" },
+    );
 
     expect(getIds(await listRuns(database, { range }, 10))).toEqual(["match"]);
   });
@@ -101,7 +120,11 @@ describe("listRecentTimes", () => {
   }
 
   test("returns the newest times up to the limit, oldest first", async () => {
-    const database = await openWithRuns({ durationMs: 7000 }, { durationMs: 5000 }, { durationMs: 6000 });
+    const database = await openWithRuns(
+      { durationMs: 7000 },
+      { durationMs: 5000 },
+      { durationMs: 6000 },
+    );
 
     expect(await listDurations(database, 2)).toEqual([5000, 6000]);
   });
@@ -113,7 +136,9 @@ describe("listRecentTimes", () => {
   });
 
   test("omits runs that cannot hold a best time", async () => {
-    const database = await openWithRuns({ durationMs: 5000 }, ABORTED, { qualityFlags: ["wheelSlip"] });
+    const database = await openWithRuns({ durationMs: 5000 }, ABORTED, {
+      qualityFlags: ["wheelSlip"],
+    });
 
     expect(await listDurations(database)).toEqual([5000]);
   });
@@ -159,20 +184,29 @@ describe("query plans", () => {
     expect(plan).not.toContain("TEMP B-TREE");
   }
 
-  test.each(FILTER_INDEXES)("the first page reads $index without sorting", async ({ filter, index }) => {
-    expectOrderedByIndex(await explainQuery((database) => listRuns(database, filter, 50)), index);
-  });
+  test.each(FILTER_INDEXES)(
+    "the first page reads $index without sorting",
+    async ({ filter, index }) => {
+      expectOrderedByIndex(await explainQuery((database) => listRuns(database, filter, 50)), index);
+    },
+  );
 
-  test.each(FILTER_INDEXES)("a later page seeks to the cursor in $index", async ({ filter, index }) => {
-    const plan = await explainQuery((database) => listRuns(database, filter, 50, cursor));
+  test.each(FILTER_INDEXES)(
+    "a later page seeks to the cursor in $index",
+    async ({ filter, index }) => {
+      const plan = await explainQuery((database) => listRuns(database, filter, 50, cursor));
 
-    expectOrderedByIndex(plan, index);
-    expect(plan).toContain("(started_at,id)<(?,?)");
-  });
+      expectOrderedByIndex(plan, index);
+      expect(plan).toContain("(started_at,id)<(?,?)");
+    },
+  );
 
-  test.each(FILTER_INDEXES)("listRunIds reads $index without sorting", async ({ filter, index }) => {
-    expectOrderedByIndex(await explainQuery((database) => listRunIds(database, filter)), index);
-  });
+  test.each(FILTER_INDEXES)(
+    "listRunIds reads $index without sorting",
+    async ({ filter, index }) => {
+      expectOrderedByIndex(await explainQuery((database) => listRunIds(database, filter)), index);
+    },
+  );
 
   test.each(FILTER_INDEXES)("listBestRuns looks runs up by id for $filter", async ({ filter }) => {
     const plan = await explainQuery((database) => listBestRuns(database, filter));
@@ -185,13 +219,17 @@ describe("query plans", () => {
   });
 
   test("listRecentTimes reads the date index without sorting", async () => {
-    const plan = await explainQuery((database) => listRecentTimes(database, { vehicleId, range }, 30));
+    const plan = await explainQuery((database) =>
+      listRecentTimes(database, { vehicleId, range }, 30),
+    );
 
     expectOrderedByIndex(plan, "runs_by_vehicle_and_range");
   });
 
   test("findLastCompleteRun reads the date index without sorting", async () => {
-    const plan = await explainQuery((database) => findLastCompleteRun(database, { vehicleId, range }));
+    const plan = await explainQuery((database) =>
+      findLastCompleteRun(database, { vehicleId, range }),
+    );
 
     expectOrderedByIndex(plan, "runs_by_vehicle_and_range");
   });
