@@ -2,7 +2,13 @@ import { createLiveTrace, type LiveTrace } from "./engine/live-trace";
 import { createRunTracker } from "./engine/run-tracker";
 import { createRunResult } from "./run-result";
 import { getRunThresholds } from "./run-thresholds";
-import type { AccelerometerSample, RunConfig, RunEngine, RunEngineState } from "./types";
+import type {
+  AccelerometerSample,
+  RunConfig,
+  RunEngine,
+  RunEngineState,
+  SpeedSample,
+} from "./types";
 
 /** History kept before a start. The accelerometer fit needs about 10 s of it. */
 const HISTORY_MS = 15_000;

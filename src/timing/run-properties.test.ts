@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { GNSS_PROFILES } from "../../dev/simulator/gnss-sensor";
 import { OBD_PROFILE } from "../../dev/simulator/obd-sensor";
 import { createDriveForRange } from "../../dev/simulator/range-drive";
