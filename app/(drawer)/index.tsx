@@ -10,6 +10,7 @@ import { RecentRuns } from "@/components/home/recent-runs";
 import { NoVehicleNotice, SourceNotice } from "@/components/home/setup-notices";
 import { VehicleSwitcher } from "@/components/home/vehicle-switcher";
 import { Header, MenuButton } from "@/components/navigation/header";
+import { CorrectionsNotice } from "@/components/ntrip/corrections-notice";
 import { IconButton } from "@/components/ui/button";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { useActiveSource } from "@/hooks/use-active-source";
@@ -42,6 +43,7 @@ export default function HomeScreen(): ReactNode {
         {!vehicle && <NoVehicleNotice />}
         <SourceNotice source={source} />
         <LiveSpeedCard source={source} />
+        {source.type === "sensor" && <CorrectionsNotice sensorId={source.sensor.id} />}
         <RangeCard range={range} />
         {vehicle && range && <RangeStatistics vehicleId={vehicle.id} range={range} />}
         {vehicle && <RecentRuns vehicleId={vehicle.id} />}

@@ -2,11 +2,11 @@
 import "intl-pluralrules";
 import { createInstance, type i18n } from "i18next";
 import type { Language } from "./languages";
-import { en } from "./locales/en";
+import { TRANSLATIONS } from "./translations";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof TRANSLATIONS.en };
   }
 }
 
@@ -16,7 +16,10 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: "en",
     initAsync: false,
-    resources: { en: { translation: en } },
+    resources: {
+      [language]: { translation: TRANSLATIONS[language] },
+      en: { translation: TRANSLATIONS.en },
+    },
     // React renders text as text; HTML escaping would show entities in names.
     interpolation: { escapeValue: false },
   });
