@@ -46,7 +46,7 @@ test("no remaining row inherits the offset of a deleted row", async ({ app }) =>
   }
 });
 
-test("a short swipe springs back without opening the run", async ({ app }) => {
+test("a short swipe slides back without opening the run", async ({ app }) => {
   const row = (await openResults(app)).getByRole("button", { name: /New intake/ });
   const restingEdge = await getLeftEdge(row);
 

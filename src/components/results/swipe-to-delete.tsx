@@ -3,7 +3,12 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { useLayoutEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { Icon } from "@/components/ui/icon";
 import { useLayout } from "@/hooks/use-layout";
@@ -14,12 +19,14 @@ const DELETE_DISTANCE = 120;
 /** The release velocity counts as this much further travel, so that a flick also deletes. */
 const PROJECTION_S = 0.05;
 const SLIDE_ANIMATION = { duration: 160 };
+/** Time for the list to render without the row, after `onDelete` has settled. */
+const REMOVAL_TIMEOUT_MS = 400;
 
 interface SwipeToDeleteProps {
   /** Changes when the list recycles this row for another item. */
   itemId: string;
   isEnabled: boolean;
-  /** The row slides back if the promise rejects. */
+  /** The row slides back if it is still listed afterwards: the deletion failed or was undone. */
   onDelete(): Promise<void>;
   /** The row must ignore presses while `isSwiping`, because it stays under the pointer. */
   renderRow(isSwiping: boolean): ReactNode;
@@ -36,16 +43,16 @@ export function SwipeToDelete({
   const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemId]);
   useLayoutEffect(() => offsetX.set(0), [itemId, offsetX]);
 
-  function slideBack(): void {
-    offsetX.set(
-      withTiming(0, SLIDE_ANIMATION, (isFinished) => {
-        if (isFinished) scheduleOnRN(setIsSwiping, false);
-      }),
-    );
+  function slideBack(delayMs: number): void {
+    const animation = withTiming(0, SLIDE_ANIMATION, (isFinished) => {
+      if (isFinished) scheduleOnRN(setIsSwiping, false);
+    });
+    offsetX.set(withDelay(delayMs, animation));
   }
 
   function deleteItem(): void {
-    onDelete().catch(slideBack);
+    const restoreRow = (): void => slideBack(REMOVAL_TIMEOUT_MS);
+    onDelete().then(restoreRow, restoreRow);
   }
 
   const panGesture = Gesture.Pan()
@@ -60,7 +67,7 @@ export function SwipeToDelete({
       if (isReleased && translationX + velocityX * PROJECTION_S < -DELETE_DISTANCE) {
         offsetX.set(withTiming(-contentWidth, SLIDE_ANIMATION, () => scheduleOnRN(deleteItem)));
       } else {
-        scheduleOnRN(slideBack);
+        scheduleOnRN(slideBack, 0);
       }
     });
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));

@@ -27,9 +27,11 @@ interface RunRowProps extends Partial<ListRowProps> {
 const MAX_SUBTITLE_LINE_LENGTH = 32;
 
 /** Breaks a long subtitle between its two parts, where wrapping would leave a lone last word. */
-function createSubtitle(firstPart: string, secondPart: string): string {
+function createSubtitle(firstPart: string, secondPart: string, isLandscape: boolean): string {
   const line = joinDetails([firstPart, secondPart]);
-  return firstPart && line.length > MAX_SUBTITLE_LINE_LENGTH ? `${firstPart}\n${secondPart}` : line;
+  return firstPart && !isLandscape && line.length > MAX_SUBTITLE_LINE_LENGTH
+    ? `${firstPart}\n${secondPart}`
+    : line;
 }
 
 /** Opens Run detail unless `onPress` is given. */
@@ -42,7 +44,7 @@ export function RunRow({
 }: RunRowProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isCompact } = useLayout();
+  const { isCompact, isLandscape } = useLayout();
   const isComplete = run.status === "complete";
   const rangeLabel = formatter.formatRange(run);
   const runDetails = joinDetails([
@@ -61,7 +63,7 @@ export function RunRow({
   return (
     <ListRow
       title={run.name ?? rangeLabel}
-      subtitle={createSubtitle(runDetails, recordingDetails)}
+      subtitle={createSubtitle(runDetails, recordingDetails, isLandscape)}
       onPress={() => router.navigate(`/run/${run.id}`)}
       leading={
         !isCompact && (
