@@ -1,6 +1,8 @@
 import { expect } from "@playwright/test";
 import { test, type PreviewApp } from "../support/preview-app";
 
+const TOAST_TIMEOUT_MS = 6000;
+
 /** Opens one of Home's recent runs. */
 async function openRun(app: PreviewApp, rowText: string): Promise<void> {
   await app.page.getByRole("button").filter({ hasText: rowText }).last().click();
@@ -28,6 +30,7 @@ test("an acceleration run and its cursors", async ({ app }) => {
   await getButton(t("cursors.title")).click();
   await typeCursorSpeed(app, "A", "40");
   await typeCursorSpeed(app, "B", "80");
+  await scrollToText(app, t("runDetail.average"), "end");
   await capture("detail-cursors");
   await typeCursorSpeed(app, "A", "120");
   await capture("detail-cursor-invalid");
@@ -53,6 +56,10 @@ test("the sheets and dialogs of a run", async ({ app }) => {
   await getButton(t("common.cancel")).click();
   await capture("detail-discard");
   await getButton(t("discard.confirm")).click();
+  await getButton(t("runDetail.menu")).click();
+  await getButton(t("runDetail.delete")).click();
+  await expect(app.getText(t("run.deleted"))).toBeVisible();
+  await capture("detail-deleted");
   await app.openRoute("/run/missing");
   await capture("detail-not-found");
 });
@@ -64,13 +71,13 @@ test("a braking run and an aborted run", async ({ app }) => {
   await getButton(t("run.compare")).click();
   await getButton(t("common.back")).click();
   await openRun(app, "100–0");
-  await capture("detail-braking", 6000);
+  await capture("detail-braking", TOAST_TIMEOUT_MS);
   await getButton(t("run.compare")).click();
   await scrollToText(app, t("runDetail.splits"), "start");
   await capture("detail-braking-marked");
   await getButton(t("common.back")).click();
   await openRun(app, t("run.aborted"));
-  await capture("detail-aborted", 6000);
+  await capture("detail-aborted", TOAST_TIMEOUT_MS);
 });
 
 test("a phone run with poor accuracy", async ({ app }) => {

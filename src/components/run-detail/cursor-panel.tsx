@@ -5,7 +5,6 @@ import { CURSOR_INDEXES } from "@/components/charts/cursor-geometry";
 import { Metric } from "@/components/ui/metric";
 import { useCursorTimeMs, type Cursors } from "@/hooks/use-cursors";
 import { useFormatter } from "@/hooks/use-formatter";
-import { useLayout } from "@/hooks/use-layout";
 import { getSubrangeMetrics } from "@/timing/analysis/subrange";
 import type { SpeedRange } from "@/timing/speed-range";
 import type { TracePoint } from "@/timing/types";
@@ -34,30 +33,30 @@ function CursorReadout({ cursors, trace }: CursorReadoutProps): ReactNode {
   );
 }
 
+interface CursorPanelProps extends CursorReadoutProps {
+  range: SpeedRange;
+  /** Stacks the steppers below the readout, which then stays in view during a drag. */
+  isStacked: boolean;
+}
+
 /** The speed of each cursor and the measurements between the two. */
-export function CursorPanel({
-  cursors,
-  trace,
-  range,
-}: CursorReadoutProps & { range: SpeedRange }): ReactNode {
-  const { isCompact } = useLayout();
-  const limits = getSpeedLimits(trace, range);
+export function CursorPanel({ isStacked, range, ...readoutProps }: CursorPanelProps): ReactNode {
+  const limits = getSpeedLimits(readoutProps.trace, range);
   return (
-    <View className="gap-3 p-1.5">
-      <View className={isCompact ? "gap-2" : "flex-row gap-2"}>
+    <View className={`gap-3 p-1.5 ${isStacked ? "flex-col-reverse" : ""}`}>
+      <View className={isStacked ? "gap-2" : "flex-row gap-2"}>
         {CURSOR_INDEXES.map((cursorIndex) => (
-          <View key={cursorIndex} className={isCompact ? "" : "flex-1"}>
+          <View key={cursorIndex} className={isStacked ? "" : "flex-1"}>
             <CursorStepper
-              cursors={cursors}
+              {...readoutProps}
               cursorIndex={cursorIndex}
-              trace={trace}
               range={range}
               limits={limits}
             />
           </View>
         ))}
       </View>
-      <CursorReadout cursors={cursors} trace={trace} />
+      <CursorReadout {...readoutProps} />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { Card } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
 import type { Run } from "@/database/schema";
 import { useCursors } from "@/hooks/use-cursors";
+import { useLayout } from "@/hooks/use-layout";
 import type { TracePoint } from "@/timing/types";
 import { CursorPanel } from "./cursor-panel";
 import { GCurveToggle } from "./g-curve-toggle";
@@ -29,6 +30,9 @@ export function RunChartCard({ run, trace }: RunChartCardProps): ReactNode {
   const timedTrace = useMemo(() => trace.filter(({ tMs }) => tMs >= 0), [trace]);
   const cursors = useCursors(timedTrace, run.unit);
   const hasCurve = run.durationMs >= MIN_CURVE_DURATION_MS;
+  const { isCompact, isLandscape } = useLayout();
+  // A phone in landscape is too short for the readout below the chart.
+  const isSideBySide = isLandscape && !isCompact;
 
   return (
     <Card className="px-2 pb-2 pt-1.5">
@@ -48,13 +52,26 @@ export function RunChartCard({ run, trace }: RunChartCardProps): ReactNode {
           </>
         )}
       </View>
-      <RunChart
-        run={run}
-        trace={timedTrace}
-        hasGCurve={hasCurve && isGCurveVisible}
-        cursors={areCursorsVisible ? cursors : null}
-      />
-      {areCursorsVisible && <CursorPanel cursors={cursors} trace={timedTrace} range={run} />}
+      <View className={isSideBySide ? "flex-row items-center" : ""}>
+        <View className={isSideBySide ? "flex-1" : ""}>
+          <RunChart
+            run={run}
+            trace={timedTrace}
+            hasGCurve={hasCurve && isGCurveVisible}
+            cursors={areCursorsVisible ? cursors : null}
+          />
+        </View>
+        {areCursorsVisible && (
+          <View className={isSideBySide ? "w-[42%]" : ""}>
+            <CursorPanel
+              cursors={cursors}
+              trace={timedTrace}
+              range={run}
+              isStacked={isCompact || isSideBySide}
+            />
+          </View>
+        )}
+      </View>
     </Card>
   );
 }

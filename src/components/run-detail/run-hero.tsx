@@ -90,6 +90,7 @@ export function RunHero({ run }: { run: Run }): ReactNode {
                 source,
                 accuracy: formatQuantity(getAccuracy(run.accuracyCm)),
               }),
+          run.rolloutFt > 0 && t("runDetail.withRollout"),
         ])}
       </Text>
     </Card>

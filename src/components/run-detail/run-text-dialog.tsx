@@ -15,6 +15,9 @@ import {
   type RunTextField,
 } from "@/services/forms/run-form";
 
+/** A longer note scrolls inside its field, so the buttons stay above the keyboard. */
+const VISIBLE_NOTE_LINE_COUNT = 5;
+
 interface RunTextDialogProps {
   run: Run;
   field: RunTextField;
@@ -61,8 +64,9 @@ export function RunTextDialog({ run, field, onClose }: RunTextDialogProps): Reac
         placeholder={t(`runText.${field}.placeholder`)}
         errorValues={{ max: MAX_RUN_TEXT_LENGTHS[field] }}
         autoFocus
-        multiline={field === "note"}
-        onSubmitEditing={field === "name" ? () => void submitText() : undefined}
+        {...(field === "note"
+          ? { multiline: true, numberOfLines: VISIBLE_NOTE_LINE_COUNT }
+          : { onSubmitEditing: () => void submitText() })}
       />
       {/* The toast that reports the failure is behind the dialog. */}
       {saveText.error && (
