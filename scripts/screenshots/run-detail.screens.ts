@@ -9,10 +9,8 @@ async function openRun(app: PreviewApp, rowText: string): Promise<void> {
   await expect(app.getButton(app.t("run.runAgain"))).toBeVisible();
 }
 
-async function scrollToText(app: PreviewApp, text: string, block: "start" | "end"): Promise<void> {
-  await app
-    .getText(text)
-    .evaluate((element, position) => element.scrollIntoView({ block: position }), block);
+async function scrollToText(app: PreviewApp, text: string): Promise<void> {
+  await app.getText(text).evaluate((element) => element.scrollIntoView());
 }
 
 async function typeCursorSpeed(app: PreviewApp, name: string, speed: string): Promise<void> {
@@ -23,21 +21,25 @@ async function typeCursorSpeed(app: PreviewApp, name: string, speed: string): Pr
 }
 
 test("an acceleration run and its cursors", async ({ app }) => {
-  const { t, capture, getButton } = app;
+  const { page, t, capture, getButton } = app;
   await app.loadSampleData();
   await openRun(app, "New intake");
   await capture("detail");
   await getButton(t("cursors.title")).click();
   await typeCursorSpeed(app, "A", "40");
   await typeCursorSpeed(app, "B", "80");
-  await scrollToText(app, t("runDetail.average"), "end");
+  await page
+    .getByRole("img")
+    .filter({ hasText: t("units.kmh") })
+    .first()
+    .scrollIntoViewIfNeeded();
   await capture("detail-cursors");
   await typeCursorSpeed(app, "A", "120");
   await capture("detail-cursor-invalid");
   await getButton(t("common.cancel")).click();
   await typeCursorSpeed(app, "A", "80.25");
   await capture("detail-cursors-close");
-  await scrollToText(app, t("runDetail.splits"), "start");
+  await scrollToText(app, t("runDetail.splits"));
   await capture("detail-splits");
 });
 
@@ -73,7 +75,7 @@ test("a braking run and an aborted run", async ({ app }) => {
   await openRun(app, "100–0");
   await capture("detail-braking", TOAST_TIMEOUT_MS);
   await getButton(t("run.compare")).click();
-  await scrollToText(app, t("runDetail.splits"), "start");
+  await scrollToText(app, t("runDetail.splits"));
   await capture("detail-braking-marked");
   await getButton(t("common.back")).click();
   await openRun(app, t("run.aborted"));
@@ -89,6 +91,6 @@ test("a phone run with poor accuracy", async ({ app }) => {
     .last()
     .click();
   await capture("detail-flagged");
-  await scrollToText(app, t("runDetail.recording"), "start");
+  await scrollToText(app, t("runDetail.recording"));
   await capture("detail-recording");
 });
