@@ -2,19 +2,26 @@ import type { KnipConfig } from "knip";
 
 export default {
   ignoreExportsUsedInFile: { interface: true, type: true },
-  // dev/ is a workspace only for Metro's sake. It has no dependencies of its own.
-  ignoreWorkspaces: ["dev"],
   workspaces: {
     ".": {
       entry: [
         "{app,plugins}/**/*",
-        "{,dev/}*.config.js",
-        "dev/index.tsx",
+        "*.config.js",
         "scripts/screenshots/*.ts",
         "scripts/serve-preview.ts",
         "test/support/*.js",
       ],
-      project: ["**/*.{js,ts,tsx}", "!drizzle/**"],
+      ignoreDependencies: [
+        // babel.config.js names these two as strings.
+        "babel-plugin-inline-import",
+        "babel-preset-expo",
+        // These come with jest and nativewind, whose versions they must match.
+        "babel-jest",
+        "react-native-css-interop",
+        // knip assumes that an Expo app uses over-the-air updates.
+        "expo-updates",
+      ],
     },
+    dev: { entry: ["*.config.js"], ignoreDependencies: ["expo-updates"] },
   },
 } satisfies KnipConfig;
