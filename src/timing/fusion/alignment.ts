@@ -1,6 +1,7 @@
 import { least, range } from "d3-array";
 import { LOW_RATE_NOISE_MPS } from "../estimation/noise";
 import { getPolylineSpeedMps, type SpeedPoint } from "../numerics/speed-line";
+import { getDotProduct } from "../numerics/vector";
 import { createRandomWalkModel } from "./random-walk";
 
 const LAG_STEP_MS = 10;
@@ -27,10 +28,6 @@ export interface Alignment {
   curve: SpeedPoint[];
   /** Near 1 when the accelerometer explains the fixes to within their noise. */
   reducedChiSquared: number;
-}
-
-function getDotProduct(first: readonly number[], second: readonly number[]): number {
-  return first.reduce((sum, value, index) => sum + value * second[index], 0);
 }
 
 /** Solves speeds = scale x integrals + drift x times, with the scale held near `expectedScale`. */

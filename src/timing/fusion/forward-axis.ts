@@ -1,12 +1,11 @@
 import { greatest, groups, mean } from "d3-array";
 import type { SpeedPoint } from "../numerics/speed-line";
+import { getDotProduct, type Vector } from "../numerics/vector";
 import type { AccelerometerSample } from "../types";
 
 /** Long enough to average out vibration, short enough to show a gear shift or a swing. */
 const BLOCK_MS = 400;
 const POWER_ITERATION_COUNT = 12;
-
-type Vector = readonly number[];
 
 export interface ForwardAxis {
   /** A unit vector along the direction of travel, pointing either forward or backward. */
@@ -16,10 +15,6 @@ export interface ForwardAxis {
   /** RMS variation of the block means along the axis and across it. */
   alongMps2: number;
   acrossMps2: number;
-}
-
-function getDotProduct(first: Vector, second: Vector): number {
-  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
 }
 
 function getMeanVector(samples: readonly AccelerometerSample[]): Vector {
