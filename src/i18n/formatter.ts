@@ -22,6 +22,8 @@ export interface Formatter {
   formatInput(value: number): string;
   formatQuantity(quantity: Quantity): string;
   formatRange(range: SpeedRange): string;
+  /** Seconds without the unit, such as "± 0.04". */
+  formatUncertainty(uncertaintyMs: number): string;
   formatTime(isoDate: string): string;
   /** "Today", "Yesterday" or the date. */
   formatDay(isoDate: string): string;
@@ -44,8 +46,15 @@ interface FormatterOptions {
   getEpochMs(): number;
 }
 
+/** Times are shown in hundredths of a second. */
+const TIME_RESOLUTION_MS = 10;
 const MINUS_SIGN = "\u2212";
 const NO_BREAK_SPACE = "\u00A0";
+
+/** Rounds up to the displayed resolution, so that an interval is never understated or zero. */
+export function roundUpUncertaintyMs(uncertaintyMs: number): number {
+  return Math.max(1, Math.ceil(uncertaintyMs / TIME_RESOLUTION_MS)) * TIME_RESOLUTION_MS;
+}
 
 export function createFormatter({ locale, unit, t, getEpochMs }: FormatterOptions): Formatter {
   const isMetric = unit === "kmh";
@@ -98,6 +107,8 @@ export function createFormatter({ locale, unit, t, getEpochMs }: FormatterOption
     formatQuantity: ({ value, unit: symbol }) => (symbol ? value + NO_BREAK_SPACE + symbol : value),
     formatRange: (range) =>
       `${formatInput(range.fromSpeed)}–${formatInput(range.toSpeed)} ${t(`units.${range.unit}`)}`,
+    formatUncertainty: (uncertaintyMs) =>
+      `±${NO_BREAK_SPACE}${formatNumber(roundUpUncertaintyMs(uncertaintyMs) / 1000, 2)}`,
     formatDayAndTime: (isoDate) =>
       t("common.dayAndTime", { day: formatDay(isoDate), time: formatTime(isoDate) }),
     formatFullDate: (isoDate) => fullDateFormat.format(new Date(isoDate)),

@@ -30,11 +30,6 @@ export function formatResultTime({ result }: ComparisonEntry, formatter: Formatt
     : MISSING_VALUE;
 }
 
-/** Rounds up to the displayed 10 ms, so that an interval is never understated or shown as 0. */
-export function formatUncertainty(uncertaintyMs: number, formatter: Formatter): string {
-  return `± ${formatter.getDuration(Math.ceil(uncertaintyMs / 10) * 10).value}`;
-}
-
 export interface DeltaDescription {
   text: string;
   tone: ColorToken;

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Axis } from "@/components/charts/chart-axes";
 import type { ChartPoint } from "@/components/charts/chart-paths";
+import { getTimeDomain, getValueDomain } from "@/components/charts/chart-domains";
 import { LineChart } from "@/components/charts/line-chart";
 import { joinDetails } from "@/components/runs/join-details";
 import { useFormatter } from "@/hooks/use-formatter";
 import type { ComparisonEntry, RunComparison } from "./build-comparison";
-import { getTimeDomain, getValueDomain } from "./chart-domains";
 import { getDeltaPoints, getGPoints, getSpeedPoints } from "./comparison-curves";
 import { formatResultTime, getRunTitle } from "./comparison-text";
 

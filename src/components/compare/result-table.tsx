@@ -15,7 +15,6 @@ import {
   describeDelta,
   describeDistanceDelta,
   formatResultTime,
-  formatUncertainty,
   getRunTitle,
   type DeltaDescription,
 } from "./comparison-text";
@@ -30,7 +29,7 @@ function TimeCell({ entry }: { entry: ComparisonEntry }): ReactNode {
       </Text>
       {entry.uncertaintyMs !== null && (
         <Text variant="caption" isTabular>
-          {formatUncertainty(entry.uncertaintyMs, formatter)}
+          {formatter.formatUncertainty(entry.uncertaintyMs)}
         </Text>
       )}
     </View>

@@ -2,14 +2,14 @@ import { router } from "expo-router";
 import List from "lucide-react-native/icons/list";
 import Play from "lucide-react-native/icons/play";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { SafetyDialog } from "@/components/runs/safety-dialog";
 import { ActionBar } from "@/components/ui/action-bar";
 import type { Vehicle } from "@/database/schema";
-import { useSettings, useUpdateSettings } from "@/hooks/use-settings";
+import { useSafetyNotice } from "@/hooks/use-safety-notice";
 import { useStartRun } from "@/hooks/use-start-run";
 import type { SpeedRange } from "@/timing/speed-range";
-import { SafetyDialog } from "./safety-dialog";
 
 interface HomeActionsProps {
   vehicle: Vehicle | undefined;
@@ -18,20 +18,10 @@ interface HomeActionsProps {
 
 export function HomeActions({ vehicle, range }: HomeActionsProps): ReactNode {
   const { t } = useTranslation();
-  const { isSafetyNoticeAccepted } = useSettings();
-  const updateSettings = useUpdateSettings();
   const { canStart, armRun } = useStartRun(vehicle, range);
-  const [isSafetyNoticeOpen, setIsSafetyNoticeOpen] = useState(false);
-
-  async function startRun(): Promise<void> {
+  const safetyNotice = useSafetyNotice(async () => {
     if (await armRun()) router.push("/live");
-  }
-
-  function acceptSafetyNotice(): void {
-    setIsSafetyNoticeOpen(false);
-    updateSettings.mutate({ isSafetyNoticeAccepted: true });
-    void startRun();
-  }
+  });
 
   return (
     <>
@@ -45,7 +35,7 @@ export function HomeActions({ vehicle, range }: HomeActionsProps): ReactNode {
           label: t("home.start"),
           icon: Play,
           isDisabled: !canStart,
-          onPress: isSafetyNoticeAccepted ? startRun : () => setIsSafetyNoticeOpen(true),
+          onPress: safetyNotice.requestStart,
         }}
         trailing={{
           label: t("navigation.results"),
@@ -53,9 +43,7 @@ export function HomeActions({ vehicle, range }: HomeActionsProps): ReactNode {
           onPress: () => router.navigate("/results"),
         }}
       />
-      {isSafetyNoticeOpen && (
-        <SafetyDialog onAccept={acceptSafetyNotice} onCancel={() => setIsSafetyNoticeOpen(false)} />
-      )}
+      <SafetyDialog notice={safetyNotice} />
     </>
   );
 }

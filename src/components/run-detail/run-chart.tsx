@@ -1,9 +1,7 @@
-import { extent } from "d3-array";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ChartCursors, CURSOR_HEADROOM } from "@/components/charts/chart-cursors";
-import type { ChartPoint } from "@/components/charts/chart-paths";
-import type { Domain } from "@/components/charts/chart-scale";
+import { getValueDomain } from "@/components/charts/chart-domains";
 import type { Series } from "@/components/charts/chart-series";
 import { LineChart } from "@/components/charts/line-chart";
 import { convertToSpeedPoints } from "@/components/charts/trace-points";
@@ -23,12 +21,6 @@ const TIME_AXIS_FACTOR = 1.04;
 /** Keeps the g curve below the top of the speed curve. */
 const G_AXIS_FACTOR = 1.3;
 const MIN_G_AXIS = 0.2;
-
-/** Returns the smallest domain that contains the y values of `points` and `requiredValues`. */
-function getYDomain(points: readonly ChartPoint[], requiredValues: number[]): Domain {
-  const [min = 0, max = 1] = extent([...requiredValues, ...points.map(({ y }) => y)]);
-  return [min, max];
-}
 
 interface RunChartProps {
   run: Run;
@@ -57,7 +49,7 @@ export function RunChart({ run, trace, hasGCurve, cursors }: RunChartProps): Rea
     markers: isAborted ? "last" : undefined,
   };
   const gSeries: Series = { id: "g", points: gPoints, tone: "warning", isSecondary: true };
-  const gDomain = getYDomain(gPoints, [0, Math.max(MIN_G_AXIS, run.peakG * G_AXIS_FACTOR)]);
+  const gDomain = getValueDomain(gPoints, [0, Math.max(MIN_G_AXIS, run.peakG * G_AXIS_FACTOR)]);
   const endS = Math.max(MIN_TIME_AXIS_S, (run.durationMs / 1000) * TIME_AXIS_FACTOR);
 
   return (
@@ -72,7 +64,7 @@ export function RunChart({ run, trace, hasGCurve, cursors }: RunChartProps): Rea
       series={hasGCurve ? [gSeries, speedSeries] : [speedSeries]}
       xAxis={{ domain: [0, endS], unit: t("units.seconds") }}
       yAxis={{
-        domain: getYDomain(speedPoints, [run.fromSpeed, run.toSpeed]),
+        domain: getValueDomain(speedPoints, [run.fromSpeed, run.toSpeed]),
         unit: t(`units.${run.unit}`),
       }}
       secondaryAxis={

@@ -15,11 +15,11 @@ import { IconTile } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import type { Run } from "@/database/schema";
+import { MIN_COMPARED_RUN_COUNT, openComparison } from "@/hooks/use-compare-action";
 import { useComparison } from "@/hooks/use-comparison";
 import { useDeleteRun } from "@/hooks/use-delete-run";
 import { useExitAction } from "@/hooks/use-run-detail";
 import type { RunTextField } from "@/services/forms/run-form";
-import { MIN_COMPARED_RUN_COUNT, openComparison } from "./use-compare-action";
 
 interface RunMenuProps {
   run: Run;

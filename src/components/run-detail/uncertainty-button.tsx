@@ -10,20 +10,18 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import type { Run } from "@/database/schema";
 import { useFormatter } from "@/hooks/use-formatter";
+import { roundUpUncertaintyMs } from "@/i18n/formatter";
 
-/** Times are shown in hundredths of a second. */
-const RESOLUTION_MS = 10;
 const EXCLUDED_ERRORS = ["wheelSlip", "tireSize", "receiverFiltering"] as const;
 
 /** Shows the 95 % interval of a run's time, and explains it when pressed. */
 export function UncertaintyButton({ run }: { run: Run }): ReactNode {
   const { t } = useTranslation();
-  const { formatQuantity, getDuration } = useFormatter();
+  const { formatQuantity, formatUncertainty, getDuration } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   if (run.uncertaintyMs === null) return null;
 
-  // Rounding up keeps the interval from looking narrower than it is, or zero.
-  const marginMs = Math.max(1, Math.ceil(run.uncertaintyMs / RESOLUTION_MS)) * RESOLUTION_MS;
+  const marginMs = roundUpUncertaintyMs(run.uncertaintyMs);
   const margin = getDuration(marginMs);
   return (
     <>
@@ -34,7 +32,7 @@ export function UncertaintyButton({ run }: { run: Run }): ReactNode {
         className="min-h-11 flex-row items-center gap-1.5 active:opacity-70"
       >
         <Text variant="row" tone="secondary" isTabular>
-          {t("signal.accuracy", { value: margin.value })}
+          {formatUncertainty(run.uncertaintyMs)}
         </Text>
         <Icon icon={Info} tone="label" size={16} />
       </Pressable>

@@ -14,7 +14,6 @@ import {
   formatResultTime,
   formatSharedRange,
   formatSplitRange,
-  formatUncertainty,
   listNoteMessages,
   MISSING_VALUE,
 } from "@/components/compare/comparison-text";
@@ -73,7 +72,7 @@ function EntryRow({ entry, comparison }: EntryRowProps): ReactNode {
           </CardText>
           {uncertaintyMs !== null && (
             <CardText variant="caption" isTabular>
-              {formatUncertainty(uncertaintyMs, formatter)}
+              {formatter.formatUncertainty(uncertaintyMs)}
             </CardText>
           )}
         </View>

@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LineChart } from "@/components/charts/line-chart";
 import { convertToSpeedPoints } from "@/components/charts/trace-points";
-import { getTimeDomain, getValueDomain } from "@/components/compare/chart-domains";
+import { getTimeDomain, getValueDomain } from "@/components/charts/chart-domains";
 import { downsampleSplits } from "@/components/compare/comparison-splits";
-import { formatUncertainty } from "@/components/compare/comparison-text";
 import { DIRECTION_STYLES } from "@/components/runs/direction-style";
 import { joinDetails } from "@/components/runs/join-details";
 import type { RunWithTrace } from "@/database/queries/run-traces";
@@ -51,7 +50,7 @@ function Headline({ run }: RunProps): ReactNode {
         <CardText tone="secondary" isTabular className="shrink">
           {run.abortReason
             ? t("shareCard.speedReached")
-            : run.uncertaintyMs !== null && formatUncertainty(run.uncertaintyMs, formatter)}
+            : run.uncertaintyMs !== null && formatter.formatUncertainty(run.uncertaintyMs)}
         </CardText>
       </View>
       <CardText variant="row" className="mt-1">

@@ -4,8 +4,8 @@ import GitCompareArrows from "lucide-react-native/icons/git-compare-arrows";
 import { useTranslation } from "react-i18next";
 import type { ButtonProps } from "@/components/ui/button";
 import type { Run } from "@/database/schema";
-import { useComparison } from "@/hooks/use-comparison";
-import { useToast } from "@/hooks/use-toast";
+import { useComparison } from "./use-comparison";
+import { useToast } from "./use-toast";
 
 export const MIN_COMPARED_RUN_COUNT = 2;
 

@@ -1,6 +1,6 @@
 import { extent, max } from "d3-array";
-import type { ChartPoint } from "@/components/charts/chart-paths";
-import type { Domain } from "@/components/charts/chart-scale";
+import type { ChartPoint } from "./chart-paths";
+import type { Domain } from "./chart-scale";
 
 /** Keeps the domain from collapsing for a run that was aborted at once. */
 const MIN_DURATION_S = 0.5;

@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { Dialog } from "@/components/ui/dialog";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import type { SafetyNotice } from "@/hooks/use-safety-notice";
 
 const SAFETY_RULES = [
   { icon: Flag, textKey: "safety.closedCourse" },
@@ -15,19 +16,15 @@ const SAFETY_RULES = [
   { icon: Eye, textKey: "safety.handsFree" },
 ] as const;
 
-interface SafetyDialogProps {
-  onAccept(): void;
-  onCancel(): void;
-}
-
-export function SafetyDialog({ onAccept, onCancel }: SafetyDialogProps): ReactNode {
+export function SafetyDialog({ notice }: { notice: SafetyNotice }): ReactNode {
   const { t } = useTranslation();
+  if (!notice.isOpen) return null;
   return (
     <Dialog
       icon={ShieldCheck}
       title={t("safety.title")}
-      confirm={{ label: t("safety.accept"), onPress: onAccept }}
-      onCancel={onCancel}
+      confirm={{ label: t("safety.accept"), onPress: notice.accept }}
+      onCancel={notice.cancel}
     >
       {SAFETY_RULES.map(({ icon, textKey }) => (
         <View key={textKey} className="flex-row gap-3">
