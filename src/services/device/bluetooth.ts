@@ -41,7 +41,7 @@ export interface SerialLink {
  * Listeners are always called asynchronously.
  */
 export interface SensorSource {
-  /** Shows the system prompt, if the system still allows it. `watchState` reports the outcome. */
+  /** Shows the system prompt, if still allowed. Never rejects: `watchState` reports the outcome. */
   requestPermission(): Promise<void>;
   /** Reports the current state, then each change. */
   watchState(onState: (state: BluetoothState) => void): Unsubscribe;

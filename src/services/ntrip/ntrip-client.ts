@@ -1,10 +1,10 @@
 import type { Clock } from "../device/system";
+import { createRetryTimer } from "../retry-timer";
 import { createCorrectionQueue } from "./correction-queue";
 import { openCorrectionStream, type CorrectionStreamOptions } from "./correction-stream";
 import type { NtripFailureCause, NtripStatus } from "./ntrip-status";
 
-const INITIAL_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 120_000;
+const BACKOFF_LIMITS = { initialDelayMs: 2000, maxDelayMs: 120_000 };
 /** Only a stream that lasted this long resets the backoff, so a flapping caster is not polled. */
 const STABLE_STREAM_DURATION_MS = 30_000;
 const MIN_STATUS_INTERVAL_MS = 500;
@@ -27,9 +27,8 @@ function isRetryable(cause: NtripFailureCause, hasStreamed: boolean): boolean {
 export function startNtripClient(options: NtripClientOptions): () => void {
   const { network, clock, onStatus } = options;
   const queue = createCorrectionQueue(options.writeCorrections);
+  const retryTimer = createRetryTimer(BACKOFF_LIMITS);
   let closeStream: (() => void) | undefined;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let lastCorrectionMonotonicMs: number | null = null;
   let isOnline: boolean | null = null;
   let isStopped = false;
@@ -43,8 +42,7 @@ export function startNtripClient(options: NtripClientOptions): () => void {
         const nowMs = clock.getMonotonicMs();
         lastCorrectionMonotonicMs = nowMs;
         firstFrameMs ??= nowMs;
-        if (nowMs - firstFrameMs >= STABLE_STREAM_DURATION_MS)
-          retryDelayMs = INITIAL_RETRY_DELAY_MS;
+        if (nowMs - firstFrameMs >= STABLE_STREAM_DURATION_MS) retryTimer.resetDelay();
         frames.forEach(queue.enqueueFrame);
 
         if (nowMs - lastStatusMs < MIN_STATUS_INTERVAL_MS) return;
@@ -56,12 +54,8 @@ export function startNtripClient(options: NtripClientOptions): () => void {
 
   function handleFailure(cause: NtripFailureCause): void {
     const willRetry = isRetryable(cause, lastCorrectionMonotonicMs !== null);
-    if (willRetry) {
-      retryTimer = setTimeout(openStream, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    } else {
-      stopClient();
-    }
+    if (willRetry) retryTimer.scheduleRetry(openStream);
+    else stopClient();
     onStatus({ state: "unavailable", cause, willRetry, lastCorrectionMonotonicMs });
   }
 
@@ -70,7 +64,7 @@ export function startNtripClient(options: NtripClientOptions): () => void {
     isOnline = isNowOnline;
     cancelAttempt();
     if (isOnline) {
-      retryDelayMs = INITIAL_RETRY_DELAY_MS;
+      retryTimer.resetDelay();
       openStream();
       onStatus({ state: "connecting" });
     } else {
@@ -84,7 +78,7 @@ export function startNtripClient(options: NtripClientOptions): () => void {
   }
 
   function cancelAttempt(): void {
-    clearTimeout(retryTimer);
+    retryTimer.cancelRetry();
     closeStream?.();
   }
 

@@ -1,9 +1,9 @@
 import type { BluetoothState } from "../device/bluetooth";
+import { createRetryTimer } from "../retry-timer";
 import { openSensorLink, type SensorLinkOptions } from "./sensor-link";
 import type { ConnectionFailure, ConnectionState, SensorKind } from "./types";
 
-const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 15_000;
+const BACKOFF_LIMITS = { initialDelayMs: 1000, maxDelayMs: 15_000 };
 
 interface SensorSupervisorOptions extends Pick<
   SensorLinkOptions,
@@ -25,11 +25,10 @@ export interface SensorSupervisor {
 /** Reconnects one sensor with exponential backoff. */
 export function createSensorSupervisor(options: SensorSupervisorOptions): SensorSupervisor {
   const { sensorSource, clock, bleId, onState, onTelemetry } = options;
+  const retryTimer = createRetryTimer(BACKOFF_LIMITS);
   let knownKind = options.knownKind;
   let isEnabled = false;
   let closeLink: (() => void) | undefined;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
 
   function confirmKind(kind: SensorKind): void {
     knownKind = kind;
@@ -44,9 +43,9 @@ export function createSensorSupervisor(options: SensorSupervisorOptions): Sensor
       knownKind,
       onTelemetry,
       onKindChange: confirmKind,
-      onFailure: scheduleRetry,
+      onFailure: handleFailure,
       onConnect(connection, kind) {
-        retryDelayMs = INITIAL_RETRY_DELAY_MS;
+        retryTimer.resetDelay();
         confirmKind(kind);
         onState({ status: "connected", connection });
       },
@@ -54,18 +53,17 @@ export function createSensorSupervisor(options: SensorSupervisorOptions): Sensor
     onState({ status: "connecting", lastFailure });
   }
 
-  function scheduleRetry(cause: ConnectionFailure): void {
+  function handleFailure(cause: ConnectionFailure): void {
     closeLink = undefined;
     // A listener's onDisconnect can have called disconnect().
     if (!isEnabled) return;
-    retryTimer = setTimeout(() => openLink(cause), retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    retryTimer.scheduleRetry(() => openLink(cause));
     onState({ status: "waiting", cause });
   }
 
   function releaseLink(): void {
-    clearTimeout(retryTimer);
-    retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    retryTimer.cancelRetry();
+    retryTimer.resetDelay();
     closeLink?.();
     closeLink = undefined;
   }
