@@ -113,6 +113,16 @@ test("reports settingsUnreadable when the secure store rejects", async () => {
   expect(getStatus()).toMatchObject({ state: "unavailable", cause: "settingsUnreadable" });
 });
 
+test("reads unreadable settings again when the receiver reconnects", async () => {
+  const { secureStore, reconnectSensor, getStatus } = await startService();
+  jest.spyOn(secureStore, "getItem").mockRejectedValueOnce(new Error("Keychain is locked"));
+  await reconnectSensor();
+
+  await reconnectSensor();
+
+  expect(getStatus()).toMatchObject({ state: "streaming" });
+});
+
 test.each([
   ["disconnect", ({ manager, sensorId }) => manager.disconnect(sensorId)],
   ["forget", ({ manager, sensorId }) => manager.forget(sensorId)],

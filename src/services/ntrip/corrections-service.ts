@@ -58,10 +58,14 @@ export function createCorrectionsService(options: CorrectionsServiceOptions): Co
   const permanentFailures = new Map<string, NtripStatus>();
 
   function publishStatus(sensorId: string, status: NtripStatus | undefined): void {
-    if (status?.state === "unavailable" && !status.willRetry) {
+    ntripStore.setState(({ statuses }) => ({ statuses: { ...statuses, [sensorId]: status } }));
+  }
+
+  function handleClientStatus(sensorId: string, status: NtripStatus): void {
+    if (status.state === "unavailable" && !status.willRetry) {
       permanentFailures.set(sensorId, status);
     }
-    ntripStore.setState(({ statuses }) => ({ statuses: { ...statuses, [sensorId]: status } }));
+    publishStatus(sensorId, status);
   }
 
   async function startSession(sensorId: string, connection: SensorConnection): Promise<void> {
@@ -83,7 +87,7 @@ export function createCorrectionsService(options: CorrectionsServiceOptions): Co
       clock,
       writeCorrections: connection.writeCorrections,
       getGgaSentence: connection.getGgaSentence,
-      onStatus: (status) => publishStatus(sensorId, status),
+      onStatus: (status) => handleClientStatus(sensorId, status),
     });
   }
 
