@@ -45,3 +45,28 @@ test("keeps the watcher running while another listener remains", async () => {
 
   expect(stopWatcher).not.toHaveBeenCalled();
 });
+
+test("delivers no fix to a listener that was removed during the delivery", async () => {
+  const { source, emitFix } = await createGrantedGps();
+  const onSample = jest.fn();
+  source.subscribe({ onSample: () => unsubscribe() });
+  const unsubscribe = source.subscribe({ onSample });
+
+  emitFix(NOW_MS);
+
+  expect(onSample).not.toHaveBeenCalled();
+});
+
+test("reports a disconnect to a listener that subscribes after access was revoked", async () => {
+  const gps = createPhoneGps(
+    { location: { getAccess: async () => "denied" } },
+    createPhoneGpsStore(),
+  );
+  await gps.refreshStatus();
+  const onDisconnect = jest.fn();
+
+  gps.source.subscribe({ onDisconnect });
+  await Promise.resolve();
+
+  expect(onDisconnect).toHaveBeenCalledTimes(1);
+});

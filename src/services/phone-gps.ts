@@ -3,7 +3,7 @@ import type { SpeedSample } from "@/timing/types";
 import type { DeviceServices } from "./device-services";
 import type { LocationAccess } from "./device/location";
 import type { Unsubscribe } from "./device/system";
-import type { SpeedSource, SpeedSourceListener } from "./speed-source";
+import { createSpeedEmitter, type SpeedSource } from "./speed-source";
 
 /** A watcher can begin with a cached fix. One that is older than this is not the current speed. */
 const MAX_FIRST_FIX_AGE_MS = 2000;
@@ -20,21 +20,25 @@ export function createPhoneGps(
   { location, clock }: Pick<DeviceServices, "location" | "clock">,
   store: PhoneGpsStore,
 ): PhoneGps {
-  const listeners = new Set<SpeedSourceListener>();
+  const emitter = createSpeedEmitter({ isConnected: isGranted, onListenersChange: updateWatcher });
   let stopWatcher: Unsubscribe | null = null;
+
+  function isGranted(): boolean {
+    return store.getState().status === "granted";
+  }
 
   function startWatcher(): Unsubscribe {
     let isFirstFix = true;
     function handleFix(fix: SpeedSample): void {
       const isCached = isFirstFix && clock.getEpochMs() - fix.timeMs > MAX_FIRST_FIX_AGE_MS;
       isFirstFix = false;
-      if (!isCached) [...listeners].forEach((listener) => listener.onSample(fix));
+      if (!isCached) emitter.emitSample(fix);
     }
     return location.watchFixes(handleFix, () => void handleWatcherError());
   }
 
   function updateWatcher(): void {
-    if (listeners.size > 0 && store.getState().status === "granted") {
+    if (emitter.hasListeners() && isGranted()) {
       stopWatcher ??= startWatcher();
     } else {
       stopWatcher?.();
@@ -45,7 +49,7 @@ export function createPhoneGps(
   function setStatus(status: PhoneGpsStatus): void {
     store.setState({ status });
     updateWatcher();
-    if (status !== "granted") [...listeners].forEach((listener) => listener.onDisconnect());
+    if (!isGranted()) emitter.emitDisconnect();
   }
 
   function readStatus(access: Promise<LocationAccess>): Promise<PhoneGpsStatus> {
@@ -59,17 +63,7 @@ export function createPhoneGps(
   }
 
   return {
-    source: {
-      kind: "internal",
-      subscribe(listener) {
-        listeners.add(listener);
-        updateWatcher();
-        return () => {
-          listeners.delete(listener);
-          updateWatcher();
-        };
-      },
-    },
+    source: { kind: "internal", subscribe: emitter.subscribe },
     refreshStatus: async () => setStatus(await readStatus(location.getAccess())),
     async requestAccess() {
       const status = await readStatus(location.requestAccess());

@@ -6,30 +6,7 @@ import { createFakeHardware } from "../../dev/fake-hardware";
 import { createFakeViewCapture } from "../../dev/files/fake-view-capture";
 import { createMemoryFileService } from "../../dev/files/memory-file-service";
 import { createFakeVehicleLookup } from "../fake-vehicle-lookup";
-
-function createFakeAppLifecycle() {
-  const listeners = new Set<(state: "active" | "background") => void>();
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    setState: (state: "active" | "background") =>
-      [...listeners].forEach((listener) => listener(state)),
-    getListenerCount: () => listeners.size,
-  };
-}
-
-function createFakeKeepAwake() {
-  let lockCount = 0;
-  return {
-    acquireLock() {
-      lockCount += 1;
-      return () => void (lockCount -= 1);
-    },
-    getLockCount: () => lockCount,
-  };
-}
+import { createFakeAppLifecycle, createFakeKeepAwake } from "./fake-system";
 
 /** Returns stand-ins for every device service, with location granted and exact sensors. */
 export function createTestServices(

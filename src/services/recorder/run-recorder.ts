@@ -9,12 +9,13 @@ import {
 import type { SpeedSample } from "@/timing/types";
 import { createRunRecord } from "../create-run-record";
 import type { DeviceServices } from "../device-services";
-import type { Unsubscribe } from "../device/system";
-import { startRunAttempt, type ActiveEngineState } from "./run-attempt";
+import { createRunAttempt, type ActiveEngineState } from "./run-attempt";
+import { openRunInputs, type RunInputs } from "./run-inputs";
 
 export interface RunRecorder {
   /** Returns false, and does nothing, while another run is armed, running or not yet saved. */
   arm(setup: RunSetup): boolean;
+  /** Repeats a failed write. Auto re-arm does not resume afterwards. */
   retrySave(): void;
   /** Returns to Idle from any phase. A run in progress is not saved. */
   reset(): void;
@@ -49,12 +50,28 @@ function getNextSession(
     : { phase: "armed", setup, readiness };
 }
 
+/** A receiver's kind changes from "gnss" to "rtk" at its first float or fixed solution. */
+function updateSourceKind(setup: RunSetup): RunSetup {
+  return { ...setup, config: { ...setup.config, source: setup.source.kind } };
+}
+
 export function createRunRecorder({
   services,
   store,
   saveRecord,
 }: RunRecorderOptions): RunRecorder {
-  let stopAttempt: Unsubscribe | undefined;
+  /** Open while the session is armed, running or in its first write of a run. */
+  let inputs: RunInputs | undefined;
+
+  function closeInputs(): void {
+    inputs?.close();
+    inputs = undefined;
+  }
+
+  function endSession(session: RunSession): void {
+    closeInputs();
+    store.setState({ session });
+  }
 
   function publishUpdate(
     setup: RunSetup,
@@ -74,23 +91,25 @@ export function createRunRecorder({
   }
 
   function startAttempt(setup: RunSetup): void {
+    const attempt = createRunAttempt(services.clock, setup.config, {
+      onUpdate: (state, sample) => publishUpdate(setup, state, sample),
+      onFinish(result, startedAt) {
+        const identity = { id: services.createId(), vehicleId: setup.vehicle.id, startedAt };
+        void saveRun(setup, createRunRecord(identity, setup.config, result));
+      },
+      onDisconnectWhileArmed: () => endSession({ phase: "disconnected", setup }),
+    });
+    inputs ??= openRunInputs(services, setup.source);
+    inputs.setAttempt(attempt);
     store.setState({
       session: { phase: "armed", setup, readiness: "noSignal" },
       speedMps: null,
+      accuracyCm: null,
       progress: null,
-    });
-    stopAttempt = startRunAttempt(services, setup, {
-      onUpdate: (state, sample) => publishUpdate(setup, state, sample),
-      onFinish({ result, startedAt, isSourceLost }) {
-        const identity = { id: services.createId(), vehicleId: setup.vehicle.id, startedAt };
-        const record = createRunRecord(identity, setup.config, result);
-        void saveRun(setup, record, setup.isAutoRearmEnabled && !isSourceLost);
-      },
-      onDisconnectWhileArmed: () => store.setState({ session: { phase: "disconnected", setup } }),
     });
   }
 
-  async function saveRun(setup: RunSetup, record: RunRecord, shouldRearm: boolean): Promise<void> {
+  async function saveRun(setup: RunSetup, record: RunRecord): Promise<void> {
     const savingSession: RunSession = { phase: "saving", setup, record };
     store.setState({ session: savingSession });
     const outcome = await saveRecord(record).then(
@@ -99,12 +118,12 @@ export function createRunRecorder({
     );
     // reset() was called during the write.
     if (store.getState().session !== savingSession) return;
+    if (outcome.phase === "saveFailed") return endSession(outcome);
 
-    if (outcome.phase === "saved") {
-      store.setState(({ savedRuns }) => ({ savedRuns: [record.run, ...savedRuns] }));
-    }
-    if (outcome.phase === "saved" && shouldRearm) startAttempt(setup);
-    else store.setState({ session: outcome });
+    store.setState(({ savedRuns }) => ({ savedRuns: [record.run, ...savedRuns] }));
+    const canRearm = inputs !== undefined && !inputs.hasSourceDisconnected();
+    if (setup.isAutoRearmEnabled && canRearm) startAttempt(updateSourceKind(setup));
+    else endSession(outcome);
   }
 
   return {
@@ -115,10 +134,10 @@ export function createRunRecorder({
     },
     retrySave() {
       const { session } = store.getState();
-      if (session.phase === "saveFailed") void saveRun(session.setup, session.record, false);
+      if (session.phase === "saveFailed") void saveRun(session.setup, session.record);
     },
     reset() {
-      stopAttempt?.();
+      closeInputs();
       store.setState(IDLE_RUN_STATE);
     },
   };

@@ -1,7 +1,7 @@
 import type { SpeedSample } from "@/timing/types";
 import type { SensorSource } from "../device/bluetooth";
 import type { Clock } from "../device/system";
-import type { SpeedSourceListener } from "../speed-source";
+import { createSpeedEmitter } from "../speed-source";
 import { createConsoleBuffer } from "./console-buffer";
 import { startObdDriver } from "./obd-driver";
 import type { ProtocolDriver } from "./protocol-driver";
@@ -28,7 +28,7 @@ export interface SensorLinkOptions {
 /** Makes one connection to a sensor and identifies it. Returns a function that closes it. */
 export function openSensorLink(options: SensorLinkOptions): () => void {
   const { clock, knownKind } = options;
-  const listeners = new Set<SpeedSourceListener>();
+  const emitter = createSpeedEmitter({ isConnected: () => !isClosed });
   const rateMeter = createRateMeter(clock);
   const consoleBuffer = createConsoleBuffer((listener) => driver?.setConsoleListener(listener));
   let kind: SensorKind = knownKind === "rtk" ? "rtk" : "gnss";
@@ -52,10 +52,11 @@ export function openSensorLink(options: SensorLinkOptions): () => void {
   function startDriver(result: ProbeResult): void {
     if (result.protocol === "unknown") return failLink("unrecognized");
     if (result.protocol === "obd") kind = "obd";
+    const driverOptions = { link, clock, onSample: handleSample };
     const activeDriver =
       result.protocol === "obd"
-        ? startObdDriver({ link, clock, onSample, onUnresponsive: () => failLink("noResponse") })
-        : createReceiverDriver({ link, clock, onSample, decoder: result.decoder });
+        ? startObdDriver({ ...driverOptions, onUnresponsive: () => failLink("noResponse") })
+        : createReceiverDriver({ ...driverOptions, decoder: result.decoder });
     driver = activeDriver;
 
     const publishTelemetry = (): void =>
@@ -65,14 +66,13 @@ export function openSensorLink(options: SensorLinkOptions): () => void {
     options.onConnect(createConnection(activeDriver), kind);
   }
 
-  function onSample(sample: SpeedSample): void {
+  function handleSample(sample: SpeedSample): void {
     rateMeter.addSampleTime(sample.timeMs);
     if (kind === "gnss" && (sample.fixType === "float" || sample.fixType === "fixed")) {
       kind = "rtk";
       options.onKindChange(kind);
     }
-    // A copy, so that a listener added during delivery does not get this sample too.
-    for (const listener of [...listeners]) if (listeners.has(listener)) listener.onSample(sample);
+    emitter.emitSample(sample);
   }
 
   function createConnection({
@@ -84,21 +84,12 @@ export function openSensorLink(options: SensorLinkOptions): () => void {
         get kind() {
           return kind;
         },
-        subscribe(listener) {
-          listeners.add(listener);
-          // A run can be armed with a source that was selected just before its link was lost.
-          if (isClosed) void Promise.resolve().then(notifyDisconnect);
-          return () => void listeners.delete(listener);
-        },
+        subscribe: emitter.subscribe,
       },
       subscribeToConsole: consoleBuffer.subscribe,
       writeCorrections,
       getGgaSentence,
     };
-  }
-
-  function notifyDisconnect(): void {
-    for (const listener of [...listeners]) if (listeners.delete(listener)) listener.onDisconnect();
   }
 
   function closeLink(): void {
@@ -109,7 +100,7 @@ export function openSensorLink(options: SensorLinkOptions): () => void {
     driver?.stop();
     consoleBuffer.dispose();
     link.close();
-    notifyDisconnect();
+    emitter.emitDisconnect();
   }
 
   function failLink(cause: ConnectionFailure): void {
