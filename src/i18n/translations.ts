@@ -1,5 +1,5 @@
 import type { Language } from "./languages";
-import { en } from "./locales/en";
+import en from "./locales/en.json";
 import es from "./locales/es.json";
 import fr from "./locales/fr.json";
 import it from "./locales/it.json";

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { createDatabase } from "@/database/client";
 import { getSettings } from "@/database/queries/settings";
 import { runs, samples, vehicles } from "@/database/schema";
+import { TRANSLATIONS } from "@/i18n/translations";
 import { ACCELERATION_FEED } from "../../dev/scenarios";
 import { failWrites } from "../support/database-faults";
 import { driveRun } from "../support/driving";
@@ -38,6 +39,22 @@ describe("Settings", () => {
     await navigateTo("/");
 
     expect(screen.getByText("0–60 mph, accel")).toBeVisible();
+  });
+
+  test("changes the language at once", async () => {
+    await app.launch("/settings");
+
+    await pickValue("Language", "ja");
+
+    expect(screen.getByRole("heading", { name: "設定" })).toBeVisible();
+  });
+
+  test("follows a Traditional Chinese device by default", async () => {
+    app = await createTestApp({ languageTag: "zh-TW" });
+
+    await app.launch("/settings");
+
+    expect(screen.getByText(TRANSLATIONS["zh-Hant"].settings.language.explanation)).toBeVisible();
   });
 
   test("applies the theme to native controls", async () => {
