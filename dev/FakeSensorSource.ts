@@ -27,6 +27,7 @@ export interface FakeSensorSource extends SensorSource {
   setIgnition(isOn: boolean): void;
   /** Delivers bytes as though the connected device had sent them. */
   injectBytes(bleId: string, bytes: Uint8Array): void;
+  getLinkCount(): number;
   /** Links, scans and state watchers that have not been released. */
   getSubscriptionCount(): number;
 }
@@ -142,6 +143,7 @@ export function createFakeSensorSource(options: FakeSensorSourceOptions): FakeSe
       isIgnitionOn = isOn;
     },
     injectBytes: (bleId, bytes) => listLinks(bleId).forEach((link) => link.sendBytes(bytes)),
+    getLinkCount: () => links.size,
     getSubscriptionCount: () => links.size + scanCount + stateListeners.size,
   };
 }

@@ -30,7 +30,7 @@ export function createFakeHardware(clock: Clock, isNoiseEnabled: boolean): FakeH
     accelerometer: createFakeAccelerometer({ clock, vehicle, isNoiseEnabled }),
     sensorSource: createFakeSensorSource({
       clock,
-      getSpeedMps: vehicle.getCurrentSpeedMps,
+      getSpeedMps: vehicle.getSpeedMps,
       isNoiseEnabled,
     }),
     tcp: createMemoryCaster(),

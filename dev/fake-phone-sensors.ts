@@ -1,14 +1,14 @@
 import type { Accelerometer, LocationAccess, LocationProvider } from "@/services/device/location";
-import type { Clock, Unsubscribe } from "@/services/device/system";
+import type { Clock } from "@/services/device/system";
 import {
   ACCELEROMETER_INTERVAL_MS,
   createAccelerometerSensor,
 } from "./simulator/accelerometer-sensor";
 import type { Motion } from "./simulator/drive";
 import { createGnssSensor, GNSS_PROFILES } from "./simulator/gnss-sensor";
+import { startTicker } from "./ticker";
 
-const SEED = 1;
-const DELIVERY_INTERVAL_MS = 50;
+const NOISE_SEED = 1;
 
 interface PhoneSensorOptions {
   clock: Clock;
@@ -24,19 +24,6 @@ export interface FakeLocationProvider extends LocationProvider {
   getWatcherCount(): number;
 }
 
-/** Calls `onTick` for every multiple of `intervalMs`, even when the JavaScript timer fires late. */
-function startTicker(
-  clock: Clock,
-  intervalMs: number,
-  onTick: (epochMs: number) => void,
-): Unsubscribe {
-  let nextEpochMs = clock.getEpochMs() + intervalMs;
-  const timer = setInterval(() => {
-    for (; nextEpochMs <= clock.getEpochMs(); nextEpochMs += intervalMs) onTick(nextEpochMs);
-  }, DELIVERY_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
-
 /** A 1 Hz phone GPS. Access starts undetermined, and a request grants it. */
 export function createFakeLocationProvider({
   clock,
@@ -46,7 +33,7 @@ export function createFakeLocationProvider({
   const profile = isNoiseEnabled
     ? GNSS_PROFILES.phone
     : { ...GNSS_PROFILES.phone, noiseMps: 0, jitterMs: 0 };
-  const readFix = createGnssSensor(vehicle, profile, SEED);
+  const readFix = createGnssSensor(vehicle, profile, NOISE_SEED);
   const errorListeners = new Set<() => void>();
   let access: LocationAccess = "undetermined";
   let hasSignal = true;
@@ -89,7 +76,7 @@ export function createFakeAccelerometer({
   vehicle,
   isNoiseEnabled,
 }: PhoneSensorOptions): Accelerometer {
-  const readSample = createAccelerometerSensor(vehicle, SEED);
+  const readSample = createAccelerometerSensor(vehicle, NOISE_SEED);
   return {
     watchSamples: (onSample) =>
       startTicker(clock, ACCELEROMETER_INTERVAL_MS, (epochMs) => {

@@ -53,7 +53,7 @@ export const startFakeObdAdapter: StartFakePeripheral = (vehicle, sendBytes) => 
 
   function answerSpeedRequest(command: string): void {
     const delayMs = command === "010D" ? UNCOUNTED_REPLY_DELAY_MS : REPLY_DELAY_MS;
-    const measuredAtMs = vehicle.clock.getMonotonicMs() + delayMs / 2;
+    const measuredAtMs = vehicle.clock.getEpochMs() + delayMs / 2;
     scheduleReply(command, delayMs, () =>
       vehicle.isIgnitionOn() ? formatFrame([0x41, 0x0d, readSpeedKmh(measuredAtMs)]) : "NO DATA",
     );

@@ -1,10 +1,9 @@
 import type { Clock } from "@/services/device/system";
+import type { Motion } from "../simulator/drive";
 
-/** What a simulated sensor measures. */
-export interface FakeVehicle {
+/** What a simulated sensor measures. Its motion is a function of epoch time. */
+export interface FakeVehicle extends Motion {
   clock: Clock;
-  /** The true speed at a time on the clock's monotonic scale. */
-  getSpeedMps(monotonicMs: number): number;
   isNoiseEnabled: boolean;
   isIgnitionOn(): boolean;
 }

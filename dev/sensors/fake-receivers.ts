@@ -1,6 +1,7 @@
 import { strToU8 } from "fflate";
 import { RACEBOX_DATA } from "@/protocols/ubx";
 import { createGnssSensor, GNSS_PROFILES, type GnssProfile } from "../simulator/gnss-sensor";
+import { startTicker } from "../ticker";
 import type { FakeVehicle, StartFakePeripheral } from "./fake-peripheral";
 import {
   encodeUbxFrame,
@@ -25,24 +26,18 @@ function startEpochs(
   profile: GnssProfile,
   onEpoch: (epoch: ReceiverEpoch, index: number) => void,
 ): () => void {
-  const { clock } = vehicle;
   const noiseMps = vehicle.isNoiseEnabled ? profile.noiseMps : 0;
   const readFix = createGnssSensor(vehicle, { ...profile, noiseMps }, NOISE_SEED);
-  const roundTime = (timeMs: number): number =>
-    Math.floor(timeMs / NMEA_TIME_RESOLUTION_MS) * NMEA_TIME_RESOLUTION_MS;
-  const epochOffsetMs = roundTime(clock.getEpochMs() - clock.getMonotonicMs());
   let index = 0;
 
-  const timer = setInterval(() => {
-    const timeMs = roundTime(clock.getMonotonicMs());
-    const { speedMps, lat = 0, lon = 0, altitudeM = 0, ...fix } = readFix(timeMs);
+  return startTicker(vehicle.clock, 1000 / profile.rateHz, (tickEpochMs) => {
+    const epochMs = tickEpochMs - (tickEpochMs % NMEA_TIME_RESOLUTION_MS);
+    const { speedMps, lat = 0, lon = 0, altitudeM = 0, ...fix } = readFix(epochMs);
     const { headingDeg = 0, satelliteCount = 0 } = fix;
     const { fixType, accuracyCm } = profile;
     const position = { lat, lon, altitudeM, accuracyCm };
-    const epochMs = epochOffsetMs + timeMs;
     onEpoch({ epochMs, speedMps, headingDeg, fixType, satelliteCount, ...position }, index++);
-  }, 1000 / profile.rateHz);
-  return () => clearInterval(timer);
+  });
 }
 
 /** RMC, VTG and GGA at 10 Hz and satellites at 1 Hz. Without GST its accuracy is an estimate. */

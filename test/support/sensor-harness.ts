@@ -1,18 +1,17 @@
 import { randomUUID } from "node:crypto";
+import { createClock } from "@/adapters/clock";
 import type { SqlConnection } from "@/database/connection";
-import type { Clock } from "@/services/device/system";
 import { createSensorManager } from "@/services/sensors/sensor-manager";
 import type { SensorConnection } from "@/services/sensors/types";
 import { createSensorStore } from "@/store/sensor-store";
 import type { SpeedSample } from "@/timing/types";
 import { createFakeSecureStore } from "../../dev/fake-secure-store";
 import { createFakeSensorSource } from "../../dev/FakeSensorSource";
+import { createSimulatedVehicle } from "../../dev/simulated-vehicle";
 import { openMemoryDatabase } from "./memory-database";
 
 /** Long enough for a fake OBD adapter to be identified, initialized and polled. */
 export const CONNECT_DURATION_MS = 3000;
-
-const clock: Clock = { getEpochMs: () => Date.now(), getMonotonicMs: () => performance.now() };
 
 export function advanceTime(durationMs: number): Promise<void> {
   return jest.advanceTimersByTimeAsync(durationMs);
@@ -24,10 +23,12 @@ export async function startSensorHarness(connection?: SqlConnection) {
   const database = await openMemoryDatabase(connection);
   jest.useFakeTimers({ now: new Date("2027-01-10T12:00:00Z") });
 
-  const vehicle = { getSpeedMps: (_monotonicMs: number) => 10 };
+  const clock = createClock();
+  const vehicle = createSimulatedVehicle(clock);
+  vehicle.startDrive({ durationMs: 0, getSpeedMps: () => 10 });
   const sensorSource = createFakeSensorSource({
     clock,
-    getSpeedMps: (monotonicMs) => vehicle.getSpeedMps(monotonicMs),
+    getSpeedMps: vehicle.getSpeedMps,
     isNoiseEnabled: false,
   });
   const store = createSensorStore();
