@@ -1,8 +1,9 @@
+import { createClock } from "@/adapters/clock";
 import { startNtripClient, type NtripClientOptions } from "@/services/ntrip/ntrip-client";
 import type { NtripStatus } from "@/services/ntrip/ntrip-status";
-import { TEST_CASTER } from "../../dev/ntrip/caster-simulator";
 import { createFakeNetworkMonitor } from "../../dev/ntrip/fake-network-monitor";
 import { createMemoryCaster } from "../../dev/ntrip/memory-caster";
+import { createTestNtripSettings } from "./ntrip-settings";
 
 export const TEST_GGA_SENTENCE =
   "$GPGGA,123519,4807.038,N,01131.000,E,1,08,0.9,545.4,M,46.9,M,,*47";
@@ -13,26 +14,19 @@ type Overrides = Partial<Omit<NtripClientOptions, "config">> & {
 
 /** Starts a client with the test login, and records its statuses and forwarded frames. */
 export function startTestClient(overrides: Overrides) {
-  const { host, port, mountpoint, username, password } = TEST_CASTER;
+  const { config, password } = createTestNtripSettings(overrides.config);
   const statuses: NtripStatus[] = [];
   const frames: Uint8Array[] = [];
   const stopClient = startNtripClient({
     password,
     tcp: createMemoryCaster(),
     network: createFakeNetworkMonitor(),
-    clock: { getEpochMs: () => Date.now(), getMonotonicMs: () => performance.now() },
+    clock: createClock(),
     getGgaSentence: () => TEST_GGA_SENTENCE,
     writeCorrections: async (frame) => void frames.push(frame),
     onStatus: (status) => statuses.push(status),
     ...overrides,
-    config: {
-      host,
-      port,
-      mountpoint,
-      username,
-      isPositionUploadEnabled: false,
-      ...overrides.config,
-    },
+    config,
   });
   return { statuses, frames, stopClient, getStatus: () => statuses.at(-1) };
 }

@@ -1,14 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { act } from "expo-router/testing-library";
-import { listRangePresets } from "@/database/queries/range-presets";
 import { insertSensor } from "@/database/queries/sensors";
-import { updateSettings } from "@/database/queries/settings";
 import { runs } from "@/database/schema";
 import { saveNtripSettings, type NtripSettings } from "@/services/ntrip/ntrip-settings";
-import { TEST_CASTER } from "../../dev/ntrip/caster-simulator";
 import { FAKE_DEVICES } from "../../dev/sensors/fake-devices";
 import type { Drive } from "../../dev/simulator/drive";
-import { advanceTime, createTestApp, flushUpdates, pressButton } from "./render-app";
+import { driveRun } from "./driving";
+import { createTestNtripSettings } from "./ntrip-settings";
+import { advanceTime, createTestApp, flushUpdates } from "./render-app";
 import { CONNECT_DURATION_MS } from "./sensor-harness";
 
 type DeviceName = keyof typeof FAKE_DEVICES;
@@ -43,37 +42,14 @@ export async function createSensorTestApp() {
       return id;
     },
     async addCaster(sensorId: string, overrides: Partial<NtripSettings["config"]> = {}) {
-      const { host, port, mountpoint, username, password } = TEST_CASTER;
-      const config = {
-        host,
-        port,
-        mountpoint,
-        username,
-        enabled: true,
-        isPositionUploadEnabled: false,
-      };
-      await saveNtripSettings({ database, secureStore: services.secureStore }, sensorId, {
-        config: { ...config, ...overrides },
-        password,
-      });
-    },
-    async selectRange(fromSpeed: number, toSpeed: number) {
-      const presets = await listRangePresets(database);
-      const preset = presets.find(
-        (range) => range.fromSpeed === fromSpeed && range.toSpeed === toSpeed,
-      );
-      await updateSettings(database, { activeRangeId: preset.id });
+      const storage = { database, secureStore: services.secureStore };
+      await saveNtripSettings(storage, sensorId, createTestNtripSettings(overrides));
     },
     async launchAndConnect(initialUrl = "/") {
       await app.launch(initialUrl);
       await advanceTime(CONNECT_DURATION_MS);
     },
-    /** Starts `drive`, arms a run from Home, and advances time by `durationMs`. */
-    async driveRun(drive: Drive, durationMs = drive.durationMs) {
-      services.vehicle.startDrive(drive);
-      await pressButton("Start");
-      await advanceTime(durationMs);
-    },
+    driveRun: (drive: Drive, durationMs?: number) => driveRun(app, drive, durationMs),
     listRuns: () => database.select().from(runs),
   };
 }

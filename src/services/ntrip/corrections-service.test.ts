@@ -4,6 +4,7 @@ import { TEST_CASTER } from "../../../dev/ntrip/caster-simulator";
 import { createFakeNetworkMonitor } from "../../../dev/ntrip/fake-network-monitor";
 import { createMemoryCaster } from "../../../dev/ntrip/memory-caster";
 import { FAKE_DEVICES } from "../../../dev/sensors/fake-devices";
+import { createTestNtripSettings } from "../../../test/support/ntrip-settings";
 import {
   advanceTime,
   CONNECT_DURATION_MS,
@@ -18,16 +19,7 @@ afterEach(() => jest.useRealTimers());
 async function startService(overrides: Partial<NtripSettings["config"]> = {}) {
   const harness = await startSensorHarness();
   const sensorId = await harness.pairDevice(FAKE_DEVICES.rtk);
-  const { host, port, mountpoint, username, password } = TEST_CASTER;
-  const config = {
-    host,
-    port,
-    mountpoint,
-    username,
-    enabled: true,
-    isPositionUploadEnabled: false,
-  };
-  await saveNtripSettings(harness, sensorId, { config: { ...config, ...overrides }, password });
+  await saveNtripSettings(harness, sensorId, createTestNtripSettings(overrides));
 
   const tcp = createMemoryCaster();
   const network = createFakeNetworkMonitor();
@@ -78,7 +70,7 @@ test("uploads the receiver's position when position upload is enabled", async ()
 test("has one stream after repeated reconnections of the receiver", async () => {
   const { tcp, reconnectSensor, getStatus } = await startService();
 
-  for (let count = 0; count < 5; count++) await reconnectSensor();
+  for (let index = 0; index < 5; index++) await reconnectSensor();
 
   expect(getStatus()).toMatchObject({ state: "streaming" });
   expect(tcp.getOpenConnectionCount()).toBe(1);

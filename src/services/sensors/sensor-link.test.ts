@@ -1,4 +1,5 @@
 import { strFromU8, strToU8 } from "fflate";
+import { createClock } from "@/adapters/clock";
 import { formatSentence } from "../../../dev/sensors/receiver-messages";
 import type { SensorSource, SerialLinkListener } from "../device/bluetooth";
 import { openSensorLink } from "./sensor-link";
@@ -25,7 +26,7 @@ function openScriptedLink(knownKind: SensorKind | null) {
   };
   const closeLink = openSensorLink({
     sensorSource: { connect } as unknown as SensorSource,
-    clock: { getEpochMs: () => Date.now(), getMonotonicMs: () => performance.now() },
+    clock: createClock(),
     bleId: "scripted",
     knownKind,
     ...handlers,

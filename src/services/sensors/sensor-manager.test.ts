@@ -1,6 +1,7 @@
 import { deleteSensor, listSensors } from "@/database/queries/sensors";
 import { FAKE_DEVICES } from "../../../dev/sensors/fake-devices";
 import { openMemoryConnection } from "../../../test/support/memory-database";
+import { createTestNtripSettings } from "../../../test/support/ntrip-settings";
 import {
   advanceTime,
   CONNECT_DURATION_MS,
@@ -199,15 +200,7 @@ describe("paired sensors", () => {
   test("forgetting a sensor deletes its NTRIP password", async () => {
     const { manager, database, secureStore, pairDevice } = await startSensorHarness();
     const sensorId = await pairDevice(rtk);
-    const config = {
-      host: "caster.test",
-      port: 2101,
-      mountpoint: "BASE",
-      username: "driver",
-      enabled: true,
-      isPositionUploadEnabled: false,
-    };
-    await saveNtripSettings({ database, secureStore }, sensorId, { config, password: "secret" });
+    await saveNtripSettings({ database, secureStore }, sensorId, createTestNtripSettings());
 
     await manager.forget(sensorId);
 
