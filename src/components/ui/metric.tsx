@@ -36,6 +36,7 @@ export function Metric({ label, quantity, tone }: MetricProps): ReactNode {
           <Text
             variant="caption"
             weight="semibold"
+            isNested
             maxFontSizeMultiplier={1.4}
           >{`\u2009${quantity.unit}`}</Text>
         ) : null}

@@ -1,24 +1,13 @@
-import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
 import { useColors } from "@/theme/theme-scope";
-import { FONT_FAMILIES, type ColorToken } from "@/theme/tokens";
+import { FONT_FAMILIES, FONT_SIZES, type ColorToken } from "@/theme/tokens";
 
-const getTextClasses = cva("", {
-  variants: {
-    variant: {
-      figure: "text-figure tracking-[-2px]",
-      metric: "text-metric",
-      title: "text-title",
-      row: "text-row",
-      body: "text-body",
-      caption: "text-caption",
-      overline: "text-overline uppercase tracking-[0.8px]",
-    },
-  },
-});
-
-type TextVariant = NonNullable<VariantProps<typeof getTextClasses>["variant"]>;
+type TextVariant = keyof typeof FONT_SIZES;
 type FontWeight = keyof typeof FONT_FAMILIES;
 
 /** `maxScale` limits the system font scale: large text needs less of it to be legible. */
@@ -35,12 +24,25 @@ const VARIANT_DEFAULTS: Record<
   overline: { weight: "semibold", tone: "label", maxScale: 1.6 },
 };
 
+const LETTER_STYLES: Partial<Record<TextVariant, TextStyle>> = {
+  figure: { letterSpacing: -2 },
+  overline: { letterSpacing: 0.8, textTransform: "uppercase" },
+};
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: ColorToken;
   weight?: FontWeight;
   /** Gives every digit the same width, so a changing number does not jitter. */
   isTabular?: boolean;
+  /** For a Text inside another. Android would apply the inner line height to the whole line. */
+  isNested?: boolean;
+}
+
+function getLineStyle(variant: TextVariant, isFitted: boolean | undefined): TextStyle {
+  const { lineHeight } = FONT_SIZES[variant];
+  // With `lineHeight`, iOS can shrink fitted text to 4 pt (react-native issue 52642).
+  return isFitted ? { minHeight: lineHeight } : { lineHeight };
 }
 
 export function Text({
@@ -48,7 +50,7 @@ export function Text({
   tone,
   weight,
   isTabular,
-  className,
+  isNested,
   style,
   ...props
 }: TextProps): ReactNode {
@@ -56,15 +58,19 @@ export function Text({
   const defaults = VARIANT_DEFAULTS[variant];
   return (
     <NativeText
-      className={getTextClasses({ variant, className })}
       style={[
         {
           color: colors[tone ?? defaults.tone],
           fontFamily: FONT_FAMILIES[weight ?? defaults.weight],
+          fontSize: FONT_SIZES[variant].size,
         },
+        LETTER_STYLES[variant],
+        !isNested && getLineStyle(variant, props.adjustsFontSizeToFit),
         isTabular && { fontVariant: ["tabular-nums"] },
         style,
       ]}
+      // Android applies `maxFontSizeMultiplier` to the font size, but not to the line height.
+      allowFontScaling={defaults.maxScale > 1}
       maxFontSizeMultiplier={defaults.maxScale}
       {...props}
     />
