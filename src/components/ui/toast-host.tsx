@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCurrentToast, useToast } from "@/hooks/use-toast";
@@ -8,8 +9,9 @@ import { FOOTER_HEIGHT } from "./screen";
 import { Text } from "./text";
 
 const TOAST_DURATION_MS = 6000;
+const MAX_TOAST_WIDTH = 480;
 
-/** Shows the current toast above the bottom bar. */
+/** Shows the current toast above the bottom bar, and above the keyboard while it is open. */
 export function ToastHost(): ReactNode {
   const toast = useCurrentToast();
   const { hideToast } = useToast();
@@ -25,8 +27,8 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const { message, action, isError } = toast;
   return (
-    <Animated.View
-      entering={FadeIn.duration(150)}
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
       pointerEvents="box-none"
       style={{
         position: "absolute",
@@ -37,22 +39,31 @@ export function ToastHost(): ReactNode {
         paddingHorizontal: 16,
       }}
     >
-      <View className="min-h-12 w-full max-w-[480px] flex-row items-center rounded-card border border-lineStrong bg-control">
-        <Text role="alert" tone={isError ? "destructive" : "content"} className="flex-1 px-4 py-3">
-          {message}
-        </Text>
-        {action && (
-          <Button
-            label={action.label}
-            variant="link"
-            size="small"
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
-    </Animated.View>
+      <Animated.View
+        entering={FadeIn.duration(150)}
+        style={{ width: "100%", maxWidth: MAX_TOAST_WIDTH }}
+      >
+        <View className="min-h-12 flex-row items-center rounded-card border border-lineStrong bg-control">
+          <Text
+            role="alert"
+            tone={isError ? "destructive" : "content"}
+            className="flex-1 px-4 py-3"
+          >
+            {message}
+          </Text>
+          {action && (
+            <Button
+              label={action.label}
+              variant="link"
+              size="small"
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
