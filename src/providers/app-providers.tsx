@@ -62,7 +62,8 @@ function RuntimeProviders({
     <AppRuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
         <GestureHandlerRootView>
-          <KeyboardProvider>
+          {/* Preloading can flash the iOS keyboard at launch. */}
+          <KeyboardProvider preload={false}>
             <SettingsProviders>{children}</SettingsProviders>
           </KeyboardProvider>
         </GestureHandlerRootView>
