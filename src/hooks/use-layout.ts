@@ -9,9 +9,12 @@ interface Layout {
   isLandscape: boolean;
   /** True on a narrow phone or with large text, where rows should drop decoration or stack. */
   isCompact: boolean;
+  /** True at the accessibility text sizes, where a label needs more lines or more width. */
+  isTextLarge: boolean;
 }
 
 const MIN_REGULAR_CONTENT_WIDTH = 320;
+const MIN_LARGE_FONT_SCALE = 1.5;
 
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
@@ -23,5 +26,6 @@ export function useLayout(): Layout {
     fontScale,
     isLandscape: width > height,
     isCompact: contentWidth / fontScale < MIN_REGULAR_CONTENT_WIDTH,
+    isTextLarge: fontScale >= MIN_LARGE_FONT_SCALE,
   };
 }

@@ -2,6 +2,7 @@ import { cva, type VariantProps } from "class-variance-authority";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
+import { useLayout } from "@/hooks/use-layout";
 import { useColors } from "@/theme/theme-scope";
 import type { ColorToken } from "@/theme/tokens";
 import { Icon } from "./icon";
@@ -61,6 +62,9 @@ export function Button({
   className,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const { isTextLarge } = useLayout();
+  // A large label needs the icon's width, or it breaks inside a word.
+  const isIconVisible = !isBusy && (isLabelHidden || !isTextLarge);
   const style = isDisabled ? "disabled" : variant;
   const tone = LABEL_TONES[style];
   return (
@@ -73,7 +77,7 @@ export function Button({
       className={getButtonClasses({ variant: style, size, className })}
     >
       {isBusy && <ActivityIndicator size="small" color={colors[tone]} />}
-      {!isBusy && icon && <Icon icon={icon} tone={tone} size={18} />}
+      {isIconVisible && icon && <Icon icon={icon} tone={tone} size={18} />}
       {!isLabelHidden && (
         <Text
           variant={size === "small" ? "body" : "row"}

@@ -2,6 +2,7 @@ import { cva } from "class-variance-authority";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { Pressable, View, type PressableProps } from "react-native";
+import { useLayout } from "@/hooks/use-layout";
 import type { ColorToken } from "@/theme/tokens";
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -42,12 +43,18 @@ export function ListRow({
   isHighlighted = false,
   ...pressableProps
 }: ListRowProps): ReactNode {
+  const { isTextLarge } = useLayout();
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text variant="row" tone={titleTone} numberOfLines={2} className="shrink">
+          <Text
+            variant="row"
+            tone={titleTone}
+            numberOfLines={isTextLarge ? undefined : 2}
+            className="shrink"
+          >
             {title}
           </Text>
           {badges}

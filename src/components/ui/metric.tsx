@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useFormatter } from "@/hooks/use-formatter";
+import { useLayout } from "@/hooks/use-layout";
 import type { Quantity } from "@/i18n/formatter";
 import type { ColorToken } from "@/theme/tokens";
 import { Card } from "./card";
 import { Text } from "./text";
 
 const MISSING_VALUE = "–";
+/** Equal widths, and two to a line in a row that wraps. */
+const COLUMN_CLASSES = "shrink grow basis-2/5";
 
 interface MetricProps {
   label: string;
@@ -22,7 +25,7 @@ export function Metric({ label, quantity, tone }: MetricProps): ReactNode {
     <View
       accessible
       aria-label={`${label}: ${quantity ? formatQuantity(quantity) : MISSING_VALUE}`}
-      className="flex-1 items-center gap-0.5"
+      className={`items-center gap-0.5 ${COLUMN_CLASSES}`}
     >
       <Text
         variant="metric"
@@ -50,14 +53,15 @@ export function Metric({ label, quantity, tone }: MetricProps): ReactNode {
 
 export function MetricCard(props: MetricProps): ReactNode {
   return (
-    <Card className="flex-1 flex-row px-1.5 py-3">
+    <Card className={`flex-row px-1.5 py-3 ${COLUMN_CLASSES}`}>
       <Metric {...props} />
     </Card>
   );
 }
 
 export function MetricRow({ children }: { children: ReactNode }): ReactNode {
-  return <View className="flex-row gap-2.5">{children}</View>;
+  const { isTextLarge } = useLayout();
+  return <View className={`flex-row gap-2.5 ${isTextLarge ? "flex-wrap" : ""}`}>{children}</View>;
 }
 
 interface FigureProps {
