@@ -80,6 +80,19 @@ describe("scan", () => {
     expect(store.getState().scan).toEqual({ status: "scanning" });
   });
 
+  test("resumes when Bluetooth returns after failing because it was switched off", async () => {
+    const { manager, store, sensorSource } = await startSensorHarness();
+    const scan = jest.spyOn(sensorSource, "scan");
+    await manager.startScan();
+    await advanceTime(1000);
+    scan.mock.lastCall[0].onFailure("scanFailed");
+    sensorSource.setBluetoothState("off");
+
+    sensorSource.setBluetoothState("on");
+
+    expect(store.getState().scan).toEqual({ status: "scanning" });
+  });
+
   test("does not start if it was stopped during the permission prompt", async () => {
     const { manager, store } = await startSensorHarness();
 

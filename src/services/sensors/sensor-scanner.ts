@@ -47,9 +47,9 @@ export function createSensorScanner(sensorSource: SensorSource, store: SensorSto
     publishTimer ??= setTimeout(publishResults, PUBLISH_INTERVAL_MS);
   }
 
-  function beginScan(): void {
+  function startRadioScan(): void {
     results.clear();
-    stopTimer = setTimeout(finish, SCAN_DURATION_MS);
+    stopTimer = setTimeout(finishScan, SCAN_DURATION_MS);
     stopRadioScan = sensorSource.scan({
       onAdvertisement: addAdvertisement,
       onFailure: (cause) => endScan({ status: "failed", cause }),
@@ -65,11 +65,11 @@ export function createSensorScanner(sensorSource: SensorSource, store: SensorSto
     store.setState({ scan });
   }
 
-  function finish(): void {
+  function finishScan(): void {
     if (stopRadioScan) endScan({ status: "finished" });
   }
 
-  function stop(): void {
+  function stopScan(): void {
     const { pairing } = store.getState();
     const pairingBleId = pairing.status === "pairing" ? pairing.bleId : null;
     for (const bleId of results.keys()) if (bleId !== pairingBleId) results.delete(bleId);
@@ -79,8 +79,9 @@ export function createSensorScanner(sensorSource: SensorSource, store: SensorSto
   function handleBluetoothChange(): void {
     const { bluetoothState, scan } = store.getState();
     if (bluetoothState === "on") {
-      if (scan.status === "waiting") beginScan();
-    } else if (scan.status === "scanning" || scan.status === "finished") {
+      if (scan.status === "waiting") startRadioScan();
+    } else if (scan.status !== "idle") {
+      // This includes "failed": a scan can fail before the radio reports that it is off.
       results.clear();
       endScan({ status: "waiting" });
     }
@@ -94,8 +95,8 @@ export function createSensorScanner(sensorSource: SensorSource, store: SensorSto
       await sensorSource.requestPermission();
       handleBluetoothChange();
     },
-    finish,
-    stop,
+    finish: finishScan,
+    stop: stopScan,
     handleBluetoothChange,
   };
 }
