@@ -57,9 +57,12 @@ test("selects phone GPS when the user chose it", () => {
   expect(getOutcome([createSensor("obd", true)], { isPhoneGpsPreferred: true })).toBe("phone");
 });
 
-test("selects a sensor when the chosen phone GPS is denied", () => {
-  expect(getOutcome([GNSS], { isPhoneGpsPreferred: true, locationAccess: "denied" })).toBe("gnss");
-});
+test.each(["denied", "failed"] as const)(
+  "selects a sensor when the status of the chosen phone GPS is %s",
+  (locationAccess) => {
+    expect(getOutcome([GNSS], { isPhoneGpsPreferred: true, locationAccess })).toBe("gnss");
+  },
+);
 
 test.each([
   [0, 255, "kmh", "obd"],
@@ -83,6 +86,7 @@ test.each([
   ["denied", "locationDenied"],
   ["approximate", "locationApproximate"],
   ["servicesOff", "locationServicesOff"],
+  ["failed", "gpsFailed"],
 ] as const)("without sensors, location access %s gives %s", (locationAccess, expectedOutcome) => {
   expect(getOutcome([], { locationAccess })).toBe(expectedOutcome);
 });

@@ -1,8 +1,8 @@
 import type { Sensor } from "@/database/schema";
 import { MAX_OBD_SPEED_KMH } from "@/protocols/elm327-session";
+import type { PhoneGpsStatus } from "@/store/phone-gps-store";
 import type { SpeedRange } from "@/timing/speed-range";
 import { convertToMps } from "@/timing/units";
-import type { LocationAccess } from "../device/location";
 import type { SpeedSource } from "../speed-source";
 import type { ConnectionState, SensorKind } from "./types";
 
@@ -10,15 +10,16 @@ const KINDS_BY_PRIORITY: SensorKind[] = ["obd", "rtk", "gnss"];
 const MAX_OBD_SPEED_MPS = convertToMps(MAX_OBD_SPEED_KMH, "kmh");
 
 export type NoSourceReason =
-  "obdSpeedLimit" | "locationDenied" | "locationApproximate" | "locationServicesOff";
+  "obdSpeedLimit" | "locationDenied" | "locationApproximate" | "locationServicesOff" | "gpsFailed";
 
 /** "undetermined" is usable: the permission is requested when the run is armed. */
-const REASON_BY_LOCATION_ACCESS: Record<LocationAccess, NoSourceReason | null> = {
+const REASON_BY_LOCATION_ACCESS: Record<PhoneGpsStatus, NoSourceReason | null> = {
   granted: null,
   undetermined: null,
   denied: "locationDenied",
   approximate: "locationApproximate",
   servicesOff: "locationServicesOff",
+  failed: "gpsFailed",
 };
 
 export type SourceSelection =
@@ -30,7 +31,7 @@ export interface SourceSelectionInput {
   sensors: Sensor[];
   connections: Record<string, ConnectionState>;
   isPhoneGpsPreferred: boolean;
-  locationAccess: LocationAccess;
+  locationAccess: PhoneGpsStatus;
   range: SpeedRange | null;
 }
 
@@ -42,7 +43,7 @@ function isWithinObdLimit({ fromSpeed, toSpeed, unit }: SpeedRange): boolean {
   );
 }
 
-function getRank({ preferred, kind }: Sensor): number {
+function getPriorityIndex({ preferred, kind }: Sensor): number {
   return preferred ? -1 : KINDS_BY_PRIORITY.indexOf(kind);
 }
 
@@ -58,11 +59,11 @@ export function selectSource(input: SourceSelectionInput): SourceSelection {
       ? { sensor, speedSource: state.connection.speedSource }
       : [];
   });
-  const [best] = candidates
+  const [bestCandidate] = candidates
     .filter(({ sensor }) => sensor.kind !== "obd" || !range || isWithinObdLimit(range))
-    .sort((first, second) => getRank(first.sensor) - getRank(second.sensor));
+    .sort((first, second) => getPriorityIndex(first.sensor) - getPriorityIndex(second.sensor));
 
-  if (best) return { type: "sensor", ...best };
+  if (bestCandidate) return { type: "sensor", ...bestCandidate };
   if (!locationReason) return { type: "phone" };
   return { type: "none", reason: candidates.length > 0 ? "obdSpeedLimit" : locationReason };
 }
