@@ -1,8 +1,16 @@
-import { screen, within } from "expo-router/testing-library";
+import { fireEvent, screen, within } from "expo-router/testing-library";
+import { listRangePresets } from "@/database/queries/range-presets";
 import { updateSettings } from "@/database/queries/settings";
 import { ACCELERATION_FEED } from "../../dev/scenarios";
 import { failWrites } from "../support/database-faults";
-import { advanceTime, navigateTo, pressButton, pressDialogButton } from "../support/render-app";
+import {
+  advanceTime,
+  flushUpdates,
+  navigateTo,
+  pressButton,
+  pressDialogButton,
+  typeText,
+} from "../support/render-app";
 import { applyDeviceChange, createSensorTestApp } from "../support/sensor-app";
 
 /** Times in ACCELERATION_FEED, which launches at 3 s and passes 100 km/h at 8.56 s. */
@@ -97,6 +105,32 @@ describe("a run timed by a sensor", () => {
 
     expect(await app.listRuns()).toMatchObject([COMPLETE_RUN]);
   });
+});
+
+test.each(["stalled", "flood"] as const)(
+  "a run keeps its time with the caster failure %s",
+  async (casterFailure) => {
+    await launchWithCorrections("/");
+    app.services.tcp.setFailure(casterFailure);
+
+    await app.driveRun(ACCELERATION_FEED);
+
+    expect(await app.listRuns()).toMatchObject([COMPLETE_RUN]);
+  },
+);
+
+test("a double tap on Save stores a range once", async () => {
+  await app.launch("/range");
+  await typeText("From", "30");
+  await typeText("To", "70");
+  const saveButton = screen.getByRole("button", { name: "Save" });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await flushUpdates();
+
+  const presets = await listRangePresets(app.database);
+  expect(presets.filter(({ fromSpeed }) => fromSpeed === 30)).toHaveLength(1);
 });
 
 test("the console stops when its screen loses focus", async () => {

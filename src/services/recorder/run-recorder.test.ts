@@ -20,9 +20,6 @@ const RANGE = { fromSpeed: 0, toSpeed: 100, unit: "kmh" } as const;
 const LAUNCH_MS = 3000;
 const MID_RUN_MS = 6000;
 
-beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-10T12:00:00Z") }));
-afterEach(() => jest.useRealTimers());
-
 /** A recorder on fake hardware whose writes stay pending until the test settles them. */
 function createRecorderHarness() {
   const clock = createClock();
@@ -95,8 +92,10 @@ function createRecorderHarness() {
 
 let harness: ReturnType<typeof createRecorderHarness>;
 beforeEach(() => {
+  jest.useFakeTimers({ now: new Date("2027-01-10T12:00:00Z") });
   harness = createRecorderHarness();
 });
+afterEach(() => jest.useRealTimers());
 
 describe("auto re-arm", () => {
   test("arms again after the write", async () => {
@@ -216,6 +215,15 @@ describe("in the background, with a sensor that still delivers samples", () => {
     await harness.driveVehicle();
 
     expect(harness.writes.map(({ record }) => record.run.abortReason)).toEqual(["background"]);
+  });
+
+  test("saves a run whose write was already pending", async () => {
+    await harness.driveVehicle();
+
+    harness.appLifecycle.setState("background");
+    await harness.completeWrite();
+
+    expect(harness.store.getState().savedRuns).toMatchObject([{ status: "complete" }]);
   });
 
   test("times a run again once the app is active", async () => {
