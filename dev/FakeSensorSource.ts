@@ -64,7 +64,7 @@ export function createFakeSensorSource(options: FakeSensorSourceOptions): FakeSe
     listLinks(bleId).forEach((link) => link.fail("linkLost"));
   }
 
-  function connect(bleId: string, listener: SerialLinkListener): SerialLink {
+  function connectDevice(bleId: string, listener: SerialLinkListener): SerialLink {
     let peripheral: FakePeripheral | undefined;
     let maxChunkSize = 0;
     const connectTimer = setTimeout(openLink, CONNECT_DELAY_MS);
@@ -75,7 +75,7 @@ export function createFakeSensorSource(options: FakeSensorSourceOptions): FakeSe
         for (const chunk of splitBytes(bytes, maxChunkSize)) if (peripheral) listener.onData(chunk);
       },
       fail(cause) {
-        close();
+        closeLink();
         listener.onClose(cause);
       },
     };
@@ -89,14 +89,14 @@ export function createFakeSensorSource(options: FakeSensorSourceOptions): FakeSe
       listener.onOpen();
     }
 
-    function close(): void {
+    function closeLink(): void {
       clearTimeout(connectTimer);
       peripheral?.stop();
       peripheral = undefined;
       links.delete(link);
     }
 
-    async function write(bytes: Uint8Array): Promise<void> {
+    async function writeBytes(bytes: Uint8Array): Promise<void> {
       if (!peripheral) throw new Error(`The link to bleId ${bleId} is not open.`);
       if (bytes.length > maxChunkSize) {
         throw new Error(`bytes.length ${bytes.length} exceeds maxChunkSize ${maxChunkSize}.`);
@@ -104,7 +104,7 @@ export function createFakeSensorSource(options: FakeSensorSourceOptions): FakeSe
       peripheral.handleWrite(bytes);
     }
 
-    return { getMaxWriteSize: () => maxChunkSize, write, close };
+    return { getMaxWriteSize: () => maxChunkSize, write: writeBytes, close: closeLink };
   }
 
   return {
@@ -127,7 +127,7 @@ export function createFakeSensorSource(options: FakeSensorSourceOptions): FakeSe
         clearInterval(timer);
       };
     },
-    connect,
+    connect: connectDevice,
     setBluetoothState(state) {
       bluetoothState = state;
       if (state !== "on") dropConnection();

@@ -12,10 +12,10 @@ import { createViewCapture } from "@/adapters/view-capture";
 import { resetDatabase } from "@/database/seed";
 import type { DeviceServices } from "@/services/device-services";
 import { createBundledVehicleLookup } from "@/services/vehicle-lookup/bundled-vehicle-lookup";
-import { createAutopilot } from "./autopilot";
 import { createFakeHardware, type FakeHardware } from "./fake-hardware";
 import { createBrowserFileService } from "./files/browser-file-service";
 import { insertSampleData } from "./sample-data";
+import { createScenarioDriver } from "./scenario-driver";
 import type { ScenarioName } from "./scenarios";
 
 interface DevState {
@@ -49,7 +49,7 @@ export function createDevEnvironment(): DevEnvironment {
     store.setState(({ launchCount }) => ({ launchCount: launchCount + 1 }));
 
   /** Stands in for a visit to the system settings, in which the user allows everything. */
-  function allowEverything(): void {
+  function grantAllPermissions(): void {
     hardware.location.setAccess("granted");
     hardware.sensorSource.setBluetoothState("on");
     relaunchApp();
@@ -64,14 +64,14 @@ export function createDevEnvironment(): DevEnvironment {
     system: {
       getLocale: nativeSystem.getLocale,
       applyTheme: isBrowser ? () => undefined : nativeSystem.applyTheme,
-      openAppSettings: allowEverything,
-      openLocationSettings: allowEverything,
+      openAppSettings: grantAllPermissions,
+      openLocationSettings: grantAllPermissions,
     },
     files: isBrowser ? createBrowserFileService() : createFileService(),
     viewCapture: createViewCapture(),
     haptics: createHaptics(),
     tonePlayer: createTonePlayer(),
-    keepAwake: createAutopilot({
+    keepAwake: createScenarioDriver({
       keepAwake: createKeepAwake(),
       vehicle: hardware.vehicle,
       openDatabase,
@@ -87,7 +87,7 @@ export function createDevEnvironment(): DevEnvironment {
     relaunchApp,
     async loadSampleData() {
       await insertSampleData(await openDatabase(), randomUUID, clock.getEpochMs());
-      allowEverything();
+      grantAllPermissions();
     },
     async resetToFreshInstall() {
       await resetDatabase(await openDatabase(), {

@@ -101,7 +101,7 @@ export function createCasterSimulator(options: CasterOptions = {}): CasterSimula
         return writeBody(new Uint8Array(150).fill(0x66));
       }
       const frameCount = failure === "flood" ? FLOOD_FRAME_COUNT : 1;
-      for (let count = 0; count < frameCount; count++) writeBody(createNumberedFrame(frameIndex++));
+      for (let index = 0; index < frameCount; index++) writeBody(createNumberedFrame(frameIndex++));
     }
 
     function rejectRequest(response: string): void {

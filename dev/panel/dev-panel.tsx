@@ -28,14 +28,14 @@ function Section({ title, actions }: PanelSection): ReactNode {
     <View style={styles.section}>
       <Text style={styles.caption}>{title}</Text>
       <View style={styles.actions}>
-        {actions.map(({ label, run }) => (
+        {actions.map(({ label, onPress }) => (
           <Pressable
             key={label}
             role="button"
             style={styles.action}
             onPress={() => {
               setLastLabel(label);
-              run();
+              onPress();
             }}
           >
             <Text style={[styles.label, label === lastLabel && { color: colors.accent }]}>

@@ -5,7 +5,7 @@ import { SCENARIOS, type ScenarioName } from "../scenarios";
 
 interface PanelAction {
   label: string;
-  run(): unknown;
+  onPress(): unknown;
 }
 
 export interface PanelSection {
@@ -41,22 +41,22 @@ export function createPanelSections(environment: DevEnvironment): PanelSection[]
     {
       title: "Data",
       actions: [
-        { label: "Load sample data", run: environment.loadSampleData },
-        { label: "Reset to fresh install", run: environment.resetToFreshInstall },
+        { label: "Load sample data", onPress: environment.loadSampleData },
+        { label: "Reset to fresh install", onPress: environment.resetToFreshInstall },
       ],
     },
     {
       title: "Drive when armed",
       actions: (Object.keys(SCENARIOS) as ScenarioName[]).map((scenario) => ({
         label: SCENARIOS[scenario].label,
-        run: () => store.setState({ scenario }),
+        onPress: () => store.setState({ scenario }),
       })),
     },
     {
       title: "Location permission",
       actions: (Object.keys(LOCATION_ACCESS_LABELS) as LocationAccess[]).map((access) => ({
         label: LOCATION_ACCESS_LABELS[access],
-        run() {
+        onPress() {
           location.setAccess(access);
           environment.relaunchApp();
         },
@@ -65,37 +65,37 @@ export function createPanelSections(environment: DevEnvironment): PanelSection[]
     {
       title: "Phone GPS",
       actions: [
-        { label: "Lose signal", run: () => location.setHasSignal(false) },
-        { label: "Regain signal", run: () => location.setHasSignal(true) },
-        { label: "Fail watcher", run: location.failWatchers },
+        { label: "Lose signal", onPress: () => location.setHasSignal(false) },
+        { label: "Regain signal", onPress: () => location.setHasSignal(true) },
+        { label: "Fail watcher", onPress: location.failWatchers },
       ],
     },
     {
       title: "Bluetooth",
       actions: [
-        { label: "Drop connections", run: () => sensorSource.dropConnection() },
-        { label: "Bluetooth on", run: () => sensorSource.setBluetoothState("on") },
-        { label: "Bluetooth off", run: () => sensorSource.setBluetoothState("off") },
-        { label: "Bluetooth denied", run: () => sensorSource.setBluetoothState("denied") },
-        { label: "Ignition on", run: () => sensorSource.setIgnition(true) },
-        { label: "Ignition off", run: () => sensorSource.setIgnition(false) },
+        { label: "Drop connections", onPress: () => sensorSource.dropConnection() },
+        { label: "Bluetooth on", onPress: () => sensorSource.setBluetoothState("on") },
+        { label: "Bluetooth off", onPress: () => sensorSource.setBluetoothState("off") },
+        { label: "Bluetooth denied", onPress: () => sensorSource.setBluetoothState("denied") },
+        { label: "Ignition on", onPress: () => sensorSource.setIgnition(true) },
+        { label: "Ignition off", onPress: () => sensorSource.setIgnition(false) },
       ],
     },
     {
       title: describeTestCaster(),
       actions: [
-        { label: "Caster working", run: () => tcp.setFailure(null) },
+        { label: "Caster working", onPress: () => tcp.setFailure(null) },
         ...CASTER_FAILURES.map((failure) => ({
           label: CASTER_FAILURE_LABELS[failure],
-          run: () => tcp.setFailure(failure),
+          onPress: () => tcp.setFailure(failure),
         })),
       ],
     },
     {
       title: "Network",
       actions: [
-        { label: "Online", run: () => network.setOnline(true) },
-        { label: "Offline", run: () => network.setOnline(false) },
+        { label: "Online", onPress: () => network.setOnline(true) },
+        { label: "Offline", onPress: () => network.setOnline(false) },
       ],
     },
   ];

@@ -22,7 +22,7 @@ test.each([
   expect(preset.label).toBe(expectedLabel);
 });
 
-test("does not bring back deleted presets at the next launch", async () => {
+test("does not restore deleted presets at the next launch", async () => {
   const database = await openSeededDatabase("JP");
   await database.delete(rangePresets);
 

@@ -8,14 +8,14 @@ import type { TcpClient, TcpSocket } from "../device/network";
 
 const RESPONSE_TIMEOUT_MS = 10_000;
 
-export type ConnectionFailure = NtripRejection | "unreachable";
+type RequestFailure = NtripRejection | "unreachable";
 
 /** No handler is called after `onFailure`, `onEnd` or `close`. */
 interface CasterHandlers {
   onAccepted(bodyType: "stream" | "sourceTable"): void;
   onBody(bytes: Uint8Array): void;
   /** The connection ended before the caster accepted the request. */
-  onFailure(cause: ConnectionFailure): void;
+  onFailure(cause: RequestFailure): void;
   /** The connection ended after the caster accepted the request. */
   onEnd(): void;
 }

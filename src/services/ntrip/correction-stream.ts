@@ -9,7 +9,7 @@ import type { NtripFailureCause } from "./ntrip-status";
 /** Observations arrive every second, and station messages about every 10 s. */
 const STALL_TIMEOUT_MS = 15_000;
 const POSITION_UPLOAD_INTERVAL_MS = 5000;
-/** More than the headers or keep-alive frames that a silent RTCM 3 stream can contain. */
+/** More than the headers or keep-alive frames that an idle RTCM 3 stream can contain. */
 const MIN_UNSUPPORTED_BYTE_COUNT = 1024;
 
 export interface CorrectionStreamOptions {
@@ -52,7 +52,7 @@ export function openCorrectionStream(
       onBody: decodeBody,
       onFailure: failStream,
       onEnd: () =>
-        hasReceivedFrame ? failStream("disconnected") : void diagnoseSilence("refused"),
+        hasReceivedFrame ? failStream("disconnected") : void diagnoseEmptyStream("refused"),
     },
   );
 
@@ -87,11 +87,11 @@ export function openCorrectionStream(
   function handleStall(): void {
     if (hasReceivedFrame) failStream("stalled");
     else if (receivedByteCount >= MIN_UNSUPPORTED_BYTE_COUNT) failStream("unsupportedFormat");
-    else void diagnoseSilence("stalled");
+    else void diagnoseEmptyStream("stalled");
   }
 
-  /** Only the source table tells whether a silent mountpoint is waiting for a position. */
-  async function diagnoseSilence(observedCause: NtripFailureCause): Promise<void> {
+  /** Only the source table tells whether a mountpoint that sends nothing is waiting for a position. */
+  async function diagnoseEmptyStream(observedCause: NtripFailureCause): Promise<void> {
     if (hasUploadedPosition) return failStream(observedCause);
     releaseConnection();
     const { signal } = abortController;

@@ -1,5 +1,5 @@
 import { createFakeNetworkMonitor } from "../../../dev/ntrip/fake-network-monitor";
-import { splitIntoChunks } from "../../../test/support/chunking";
+import { splitBySizes } from "../../../test/support/byte-arbitraries";
 import type { TcpHandlers } from "../device/network";
 import { fetchSourceTable } from "./fetch-source-table";
 
@@ -22,7 +22,7 @@ async function startDownload(
 
   const [[, handlers]] = tcp.connect.mock.calls;
   handlers.onConnect();
-  splitIntoChunks(Buffer.from(response), [options.chunkLength ?? 4096]).forEach(handlers.onData);
+  splitBySizes(Buffer.from(response), [options.chunkLength ?? 4096]).forEach(handlers.onData);
   return { result, socket, closeFromServer: handlers.onClose };
 }
 

@@ -24,7 +24,7 @@ function addError(context: z.RefinementCtx, field: TextField, code: ErrorCode): 
   context.addIssue({ code: "custom", path: [field], message: `ntrip.errors.${code}` });
 }
 
-function checkText(context: z.RefinementCtx, field: TextField, text: string): void {
+function validateText(context: z.RefinementCtx, field: TextField, text: string): void {
   if (/[\r\n]/.test(text)) addError(context, field, "lineBreak");
   else if (text.length > MAX_FIELD_LENGTH) addError(context, field, "tooLong");
 }
@@ -34,18 +34,18 @@ function parseAddress(
   values: { host: string; port: string },
   context: z.RefinementCtx,
 ): { host: string; port: number; mountpoint: string } {
-  checkText(context, "host", values.host);
-  checkText(context, "port", values.port);
+  validateText(context, "host", values.host);
+  validateText(context, "port", values.port);
   const url = parseCasterUrl(values.host);
   if (!url.isValid) addError(context, "host", url.error);
-  const pasted = url.isValid ? url : { host: "", port: "", mountpoint: "" };
+  const urlParts = url.isValid ? url : { host: "", port: "", mountpoint: "" };
 
-  const portText = pasted.port || normalizeInput(values.port);
+  const portText = urlParts.port || normalizeInput(values.port);
   const port = Number(portText);
   if (!/^\d+$/.test(portText) || port < 1 || port > MAX_PORT) {
-    addError(context, pasted.port ? "host" : "port", "portInvalid");
+    addError(context, urlParts.port ? "host" : "port", "portInvalid");
   }
-  return { host: pasted.host, port, mountpoint: pasted.mountpoint };
+  return { host: urlParts.host, port, mountpoint: urlParts.mountpoint };
 }
 
 const addressFields = z.object({ host: z.string(), port: z.string() });
@@ -66,9 +66,9 @@ export const ntripFormSchema = addressFields
   })
   .transform((values, context): NtripSettings => {
     const { host, port, mountpoint: pastedMountpoint } = parseAddress(values, context);
-    checkText(context, "mountpoint", values.mountpoint);
-    checkText(context, "username", values.username);
-    checkText(context, "password", values.password);
+    validateText(context, "mountpoint", values.mountpoint);
+    validateText(context, "username", values.username);
+    validateText(context, "password", values.password);
 
     const mountpoint = normalizeInput(values.mountpoint).replace(/^\//, "") || pastedMountpoint;
     if (mountpoint === "") addError(context, "mountpoint", "mountpointRequired");

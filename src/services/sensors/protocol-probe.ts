@@ -37,13 +37,13 @@ export function startProtocolProbe(options: ProtocolProbeOptions): ProtocolProbe
     sendObdCommand(options.link, "ATI");
   }
 
-  function stop(): void {
+  function clearTimers(): void {
     clearTimeout(timeoutTimer);
     clearTimeout(probeTimer);
   }
 
   function finishProbe(result: ProbeResult): void {
-    stop();
+    clearTimers();
     options.onResult(result);
   }
 
@@ -54,5 +54,5 @@ export function startProtocolProbe(options: ProtocolProbeOptions): ProtocolProbe
     if (hasBanner) finishProbe({ protocol: "obd" });
   }
 
-  return { handleData, stop };
+  return { handleData, stop: clearTimers };
 }

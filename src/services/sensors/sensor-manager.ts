@@ -56,24 +56,29 @@ export interface SensorManager {
 
 export function createSensorManager(options: SensorManagerOptions): SensorManager {
   const { sensorSource, database, secureStore, clock, store, createId } = options;
-  const registry = createSensorRegistry({ sensorSource, clock, store, onKindConfirmed });
+  const registry = createSensorRegistry({
+    sensorSource,
+    clock,
+    store,
+    onKindConfirmed: saveConfirmedKind,
+  });
   const scanner = createSensorScanner(sensorSource, store);
   const pairer = createSensorPairer({ database, clock, store, registry, createId });
   let stopWatchingBluetooth: Unsubscribe | undefined;
   let isStarted = false;
 
-  function mapSensors(getChanges: (sensor: Sensor) => Partial<Sensor>): void {
+  function updateListedSensors(getChanges: (sensor: Sensor) => Partial<Sensor>): void {
     const sensors = store
       .getState()
       .sensors.map((sensor) => ({ ...sensor, ...getChanges(sensor) }));
     store.setState({ sensors });
   }
 
-  function onKindConfirmed(sensorId: string, kind: SensorKind): void {
+  function saveConfirmedKind(sensorId: string, kind: SensorKind): void {
     // A device that is being paired has no row yet.
     if (!store.getState().sensors.some(({ id }) => id === sensorId)) return;
     const changes = { kind, lastConnectedAt: new Date(clock.getEpochMs()).toISOString() };
-    mapSensors(({ id }) => (id === sensorId ? changes : {}));
+    updateListedSensors(({ id }) => (id === sensorId ? changes : {}));
     // A failed write must not break the connection, and the next connection repeats it.
     updateSensor(database, sensorId, changes).catch(() => undefined);
   }
@@ -130,7 +135,7 @@ export function createSensorManager(options: SensorManagerOptions): SensorManage
     },
     async setPreferred(sensorId) {
       await setPreferredSensor(database, sensorId);
-      mapSensors(({ id }) => ({ preferred: id === sensorId }));
+      updateListedSensors(({ id }) => ({ preferred: id === sensorId }));
     },
     dispose() {
       isStarted = false;

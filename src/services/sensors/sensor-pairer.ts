@@ -41,7 +41,7 @@ export function createSensorPairer(options: SensorPairerOptions): SensorPairer {
   const { database, clock, store, registry } = options;
   let pendingSensorId: string | undefined;
 
-  function cancel(): void {
+  function cancelPairing(): void {
     if (pendingSensorId) registry.removeSensor(pendingSensorId);
     pendingSensorId = undefined;
     store.setState({ pairing: { status: "idle" } });
@@ -67,7 +67,7 @@ export function createSensorPairer(options: SensorPairerOptions): SensorPairer {
     }
   }
 
-  const pair: SensorPairer["pair"] = async ({ bleId, name }) => {
+  const pairDevice: SensorPairer["pair"] = async ({ bleId, name }) => {
     const { sensors, pairing } = store.getState();
     const pairedSensor = sensors.find((sensor) => sensor.bleId === bleId);
     if (pairedSensor) {
@@ -77,7 +77,7 @@ export function createSensorPairer(options: SensorPairerOptions): SensorPairer {
     // A repeated tap leaves the attempt in progress alone.
     if (pairing.status === "pairing" && pairing.bleId === bleId) return { status: "cancelled" };
 
-    cancel();
+    cancelPairing();
     const id = options.createId();
     pendingSensorId = id;
     store.setState({ pairing: { status: "pairing", bleId } });
@@ -96,5 +96,5 @@ export function createSensorPairer(options: SensorPairerOptions): SensorPairer {
     return saveSensor({ id, bleId, name, kind, preferred: false, lastConnectedAt });
   };
 
-  return { pair, cancel };
+  return { pair: pairDevice, cancel: cancelPairing };
 }

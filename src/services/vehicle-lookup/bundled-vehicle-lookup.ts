@@ -5,7 +5,7 @@ const MAX_SUGGESTION_COUNT = 8;
 const FIRST_YEAR = 1900;
 
 /** Removes differences in case, accents, character width, spaces, hyphens and periods. */
-function toSearchKey(text: string): string {
+function createSearchKey(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
@@ -14,18 +14,20 @@ function toSearchKey(text: string): string {
 
 /** Returns the prefix matches, then the other matches, in list order. */
 function findMatches(names: string[], query: string): string[] {
-  const queryKey = toSearchKey(query);
-  const matches = names.filter((name) => toSearchKey(name).includes(queryKey));
+  const queryKey = createSearchKey(query);
+  const matches = names.filter((name) => createSearchKey(name).includes(queryKey));
   const rankedMatches = new Set([
-    ...matches.filter((name) => toSearchKey(name).startsWith(queryKey)),
+    ...matches.filter((name) => createSearchKey(name).startsWith(queryKey)),
     ...matches,
   ]);
   return [...rankedMatches].slice(0, MAX_SUGGESTION_COUNT);
 }
 
 function getModels(make: string): string[] {
-  const makeKey = toSearchKey(make);
-  return Object.entries(MODELS_BY_MAKE).find(([name]) => toSearchKey(name) === makeKey)?.[1] ?? [];
+  const makeKey = createSearchKey(make);
+  return (
+    Object.entries(MODELS_BY_MAKE).find(([name]) => createSearchKey(name) === makeKey)?.[1] ?? []
+  );
 }
 
 export function createBundledVehicleLookup(currentYear: number): VehicleSpecLookup {
@@ -41,9 +43,9 @@ export function createBundledVehicleLookup(currentYear: number): VehicleSpecLook
     suggestMakes: (query) => findMatches(Object.keys(MODELS_BY_MAKE), query),
     suggestModels: (make, query) => findMatches(getModels(make), query),
     findSpecId(make, model) {
-      const modelKey = toSearchKey(model);
-      const isListed = getModels(make).some((name) => toSearchKey(name) === modelKey);
-      return isListed ? `${toSearchKey(make)}/${modelKey}` : null;
+      const modelKey = createSearchKey(model);
+      const isListed = getModels(make).some((name) => createSearchKey(name) === modelKey);
+      return isListed ? `${createSearchKey(make)}/${modelKey}` : null;
     },
   };
 }

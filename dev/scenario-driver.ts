@@ -5,7 +5,7 @@ import type { KeepAwake } from "@/services/device/feedback";
 import { addTransition, SCENARIOS, type ScenarioName } from "./scenarios";
 import type { SimulatedVehicle } from "./simulated-vehicle";
 
-interface AutopilotOptions {
+interface ScenarioDriverOptions {
   keepAwake: KeepAwake;
   vehicle: SimulatedVehicle;
   openDatabase(): Promise<Database>;
@@ -16,12 +16,12 @@ interface AutopilotOptions {
  * Returns a `KeepAwake` that also drives the selected scenario, repeatedly, while a lock is held.
  * The app holds one exactly while a run is armed or running, so it needs no development hook.
  */
-export function createAutopilot({
+export function createScenarioDriver({
   keepAwake,
   vehicle,
   openDatabase,
   getScenario,
-}: AutopilotOptions): KeepAwake {
+}: ScenarioDriverOptions): KeepAwake {
   let seed = 0;
   return {
     acquireLock() {
