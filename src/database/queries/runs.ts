@@ -19,9 +19,9 @@ export type RunCursor = Pick<Run, "startedAt" | "id">;
 export type RunTime = Pick<Run, "startedAt" | "durationMs" | "rolloutFt">;
 
 /** The order of the date indexes. The id breaks ties, so that a cursor skips no run. */
-const NEWEST_FIRST = [desc(runs.startedAt), desc(runs.id)];
+export const NEWEST_FIRST = [desc(runs.startedAt), desc(runs.id)];
 
-function createFilterCondition(
+export function createFilterCondition(
   { vehicleId, range }: RunFilter,
   table: typeof runs | typeof runGroups = runs,
 ): SQL | undefined {
