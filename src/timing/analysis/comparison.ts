@@ -37,7 +37,7 @@ export function getSharedRange(ranges: readonly SpeedRange[]): SpeedRange | null
 }
 
 /** Returns the time that `run` took between two speeds, or null if it did not cover both. */
-export function getTimeBetweenSpeedsMs(
+function getTimeBetweenSpeedsMs(
   { trace, range }: ComparedRun,
   fromMps: number,
   toMps: number,

@@ -1,8 +1,7 @@
 import { pairs } from "d3-array";
-import { LOW_RATE_NOISE_MPS } from "../estimation/noise";
 import type { SpeedPoint } from "../numerics/speed-line";
 import type { AccelerometerSample } from "../types";
-import { alignToFixes, RANDOM_WALK_RATE } from "./alignment";
+import { alignToFixes } from "./alignment";
 import { findForwardAxis, integrateAlongAxis } from "./forward-axis";
 
 /** Fixes this long before the start take part in the fit. */
@@ -14,12 +13,16 @@ const MIN_FIX_COUNT = 6;
 const MAX_ACCELEROMETER_INTERVAL_MS = 150;
 /** A fix below this is noise at rest. */
 const REST_NOISE_MPS = 0.35;
-/** More variation across the axis means a bend, a rough road or a phone that moves. */
-const MAX_ACROSS_MPS2 = 0.3;
-/** Vibration alone causes this much. More makes the curve less trustworthy in proportion. */
+/** Vibration alone causes this much variation across the axis. A bend or a phone that moves adds more. */
 const RIGID_ACROSS_MPS2 = 0.17;
 const MIN_ALONG_TO_ACROSS_RATIO = 2;
-const MAX_REDUCED_CHI_SQUARED = 4;
+/** The error of a smoothed random walk that is observed once a second, on a rigid mount. */
+const RIGID_SIGMA_MPS = 0.06;
+/**
+ * Limits on the curve's variance, as a multiple of that of a rigid mount. Noise alone reaches the
+ * first. Beyond the second, the curve is hardly better than a line between the fixes.
+ */
+const VARIANCE_RATIO = { maxRigid: 2, maxUsable: 9 };
 /** The accelerometer only fills long intervals: a faster source needs no help. */
 const MIN_FIX_INTERVAL_MS = 400;
 
@@ -27,6 +30,8 @@ export interface FusedCurve {
   points: SpeedPoint[];
   /** Standard deviation of the speed of a point. */
   sigmaMps: number;
+  /** Variance beyond what noise explains, relative to it: 0 on a rigid mount and an even road. */
+  disturbance: number;
 }
 
 function isContinuous(timesMs: readonly number[]): boolean {
@@ -62,18 +67,22 @@ export function createFusedCurve(
   if (!isContinuous([fromMs, ...samples.map(({ timeMs }) => timeMs), toMs])) return null;
 
   const axis = findForwardAxis(samples);
-  const isAxisClear =
-    axis.acrossMps2 <= MAX_ACROSS_MPS2 &&
-    axis.alongMps2 > MIN_ALONG_TO_ACROSS_RATIO * axis.acrossMps2;
-  if (!isAxisClear) return null;
+  if (axis.alongMps2 <= MIN_ALONG_TO_ACROSS_RATIO * axis.acrossMps2) return null;
 
   const integral = integrateAlongAxis(samples, axis);
-  const { curve, reducedChiSquared } = alignToFixes(integral, fixes, maxLagMs);
-  if (reducedChiSquared > MAX_REDUCED_CHI_SQUARED) return null;
+  const rigid = alignToFixes(integral, fixes, maxLagMs, 1);
+  const varianceRatio =
+    Math.max(1, rigid.reducedChiSquared) * Math.max(1, axis.acrossMps2 / RIGID_ACROSS_MPS2) ** 2;
+  if (varianceRatio > VARIANCE_RATIO.maxUsable) return null;
 
-  // The steady-state variance of a smoothed random walk that is observed once a second.
-  const variance = (LOW_RATE_NOISE_MPS * Math.sqrt(RANDOM_WALK_RATE)) / 2;
-  const misfitFactor = Math.sqrt(Math.max(1, reducedChiSquared));
-  const mountFactor = Math.max(1, axis.acrossMps2 / RIGID_ACROSS_MPS2);
-  return { points: curve, sigmaMps: Math.sqrt(variance) * misfitFactor * mountFactor };
+  // A change of gradient or a swing of the mount makes the integral drift faster than vibration does.
+  // The curve's variance grows with the square root of the walk's rate.
+  const excessRatio = Math.max(1, varianceRatio / VARIANCE_RATIO.maxRigid);
+  const { curve } =
+    excessRatio > 1 ? alignToFixes(integral, fixes, maxLagMs, excessRatio ** 2) : rigid;
+  return {
+    points: curve,
+    sigmaMps: RIGID_SIGMA_MPS * Math.sqrt(varianceRatio),
+    disturbance: excessRatio - 1,
+  };
 }

@@ -30,10 +30,11 @@ export function refineWithAccelerometer(
     : findCrossing(curve, toMps, sign, gpsEndMs);
   if (!start || !end || end.timeMs <= start.timeMs) return null;
 
-  // A slight swing of the mount passes every check. Weighting the two estimates by inverse variance
-  // keeps it from raising the error above that of GPS alone.
   const sigmaMs = Math.hypot(start.sigmaMs, end.sigmaMs, LAG_SIGMA_MS);
-  const gpsShare = sigmaMs ** 2 / (sigmaMs ** 2 + gpsEstimate.sigmaMs ** 2);
+  // A slight swing of the mount passes every check. Weighting by inverse variance keeps it from raising
+  // the error above that of GPS alone. The noise of the fixes is in both estimates, so it is left out.
+  const disturbanceVariance = curve.disturbance * sigmaMs ** 2;
+  const gpsShare = disturbanceVariance / (disturbanceVariance + gpsEstimate.sigmaMs ** 2);
   return {
     points: cropPoints(
       curve.points.map(({ timeMs, speedMps }) => ({ timeMs, speedMps: Math.max(0, speedMps) })),

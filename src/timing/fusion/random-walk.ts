@@ -9,18 +9,17 @@ export interface RandomWalkModel {
   smooth(values: readonly number[]): number[];
 }
 
-interface Observation {
+export interface Observation {
   timeMs: number;
   sigma: number;
+  /** The walk's variance per second since the previous observation. */
+  rate: number;
 }
 
-/** A scalar Kalman filter and Rauch-Tung-Striebel smoother. `rate` is the walk's variance per second. */
-export function createRandomWalkModel(
-  [first, ...later]: readonly Observation[],
-  rate: number,
-): RandomWalkModel {
+/** A scalar Kalman filter and Rauch-Tung-Striebel smoother. */
+export function createRandomWalkModel([first, ...later]: readonly Observation[]): RandomWalkModel {
   let [variance, previousMs] = [first.sigma ** 2, first.timeMs];
-  const steps = later.map(({ timeMs, sigma }) => {
+  const steps = later.map(({ timeMs, sigma, rate }) => {
     const predictedVariance = variance + (rate * (timeMs - previousMs)) / 1000;
     const innovationVariance = predictedVariance + sigma ** 2;
     const step = {
