@@ -22,6 +22,14 @@ export default {
         "expo-updates",
       ],
     },
-    dev: { entry: ["*.config.js"], ignoreDependencies: ["expo-updates"] },
+    dev: {
+      // knip does not follow imports from the tests and benchmarks into this workspace.
+      entry: [
+        "*.config.js",
+        "files/{fake-view-capture,memory-file-service}.ts",
+        "simulator/true-duration.ts",
+      ],
+      ignoreDependencies: ["expo-updates"],
+    },
   },
 } satisfies KnipConfig;

@@ -1,7 +1,7 @@
 import type { Config } from "tailwindcss";
 // @ts-expect-error -- nativewind/preset ships an empty declaration file.
 import nativewindPreset from "nativewind/preset";
-import { COLORS, FONT_SIZES, MAX_CONTENT_WIDTH, RADII } from "./src/theme/tokens";
+import { COLORS, MAX_CONTENT_WIDTH, RADII } from "./src/theme/tokens";
 
 function mapValues<Input, Output>(
   record: Record<string, Input>,
@@ -25,10 +25,8 @@ export default {
       ...mapValues(COLORS.dark, (_, token) => `var(--${token})`),
       transparent: "transparent",
     },
-    fontSize: mapValues(FONT_SIZES, ({ size, lineHeight }): [string, string] => [
-      `${size}px`,
-      `${lineHeight}px`,
-    ]),
+    // The Text component sets font sizes.
+    fontSize: {},
     borderRadius: { ...mapValues(RADII, (radius) => `${radius}px`), full: "9999px" },
     extend: { maxWidth: { content: `${MAX_CONTENT_WIDTH}px` } },
   },

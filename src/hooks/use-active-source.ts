@@ -11,7 +11,7 @@ import { useSettings } from "./use-settings";
 export type ActiveSource =
   | { type: "sensor"; speedSource: SpeedSource; sensor: Sensor }
   | { type: "phone"; speedSource: SpeedSource; needsPermission: boolean }
-  | { type: "none"; reason: NoSourceReason | "gpsFailed" };
+  | { type: "none"; reason: NoSourceReason };
 
 export function usePhoneGps(): PhoneGps & { status: PhoneGpsStatus } {
   const { phoneGps, phoneGpsStore } = useAppRuntime();
@@ -26,10 +26,9 @@ export function useActiveSource(range: SpeedRange | undefined): ActiveSource {
     sensors: useStore(sensorStore, (state) => state.sensors),
     connections: useStore(sensorStore, (state) => state.connections),
     isPhoneGpsPreferred: useSettings().isPhoneGpsPreferred,
-    locationAccess: status === "failed" ? "granted" : status,
+    locationAccess: status,
     range: range ?? null,
   });
   if (selection.type !== "phone") return selection;
-  if (status === "failed") return { type: "none", reason: "gpsFailed" };
   return { type: "phone", speedSource: phoneSource, needsPermission: status === "undetermined" };
 }

@@ -46,6 +46,8 @@ interface FormatterOptions {
   getEpochMs(): number;
 }
 
+export const MISSING_VALUE = "–";
+
 /** Times are shown in hundredths of a second. */
 const TIME_RESOLUTION_MS = 10;
 const MINUS_SIGN = "\u2212";

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { CHUNK_LENGTHS, splitIntoChunks } from "../../test/support/chunking";
+import { chunkSizesArbitrary, splitBySizes } from "../../test/support/byte-arbitraries";
 import { createNtripResponseDecoder } from "./ntrip-response";
 
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 300 };
@@ -8,9 +8,9 @@ const STREAM = { type: "accepted", bodyType: "stream" };
 const SOURCE_TABLE = { type: "accepted", bodyType: "sourceTable" };
 
 /** Returns the joined body and the other events. Each character of `response` is one byte. */
-function decodeResponse(response: string, chunkLengths = [Infinity]) {
+function decodeResponse(response: string, chunkSizes = [Infinity]) {
   const decoder = createNtripResponseDecoder();
-  const chunks = splitIntoChunks(Buffer.from(response, "latin1"), chunkLengths);
+  const chunks = splitBySizes(Buffer.from(response, "latin1"), chunkSizes);
   const events = chunks.flatMap((chunk) => decoder.decodeChunk(chunk));
   const bodyParts = events.flatMap((event) => (event.type === "body" ? [event.bytes] : []));
   return {
@@ -85,7 +85,7 @@ test("gives the same result for any chunking of arbitrary bytes", () => {
     fc.property(
       headersArbitrary,
       fc.array(partArbitrary),
-      CHUNK_LENGTHS,
+      chunkSizesArbitrary,
       (headers, parts, lengths) => {
         const response = headers + parts.join("");
 

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { createNumberedFrame, encodeRtcmFrame } from "../../dev/ntrip/rtcm-frames";
-import { CHUNK_LENGTHS, splitIntoChunks } from "../../test/support/chunking";
+import { chunkSizesArbitrary, splitBySizes } from "../../test/support/byte-arbitraries";
 import { computeCrc24q, createRtcmDecoder } from "./rtcm";
 
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 200 };
@@ -42,10 +42,10 @@ test("skips empty keep-alive frames", () => {
 test("gives the same frames for any chunking", () => {
   const partsArbitrary = fc.array(fc.oneof(frameArbitrary, noiseArbitrary));
   fc.assert(
-    fc.property(partsArbitrary, CHUNK_LENGTHS, (parts, chunkLengths) => {
+    fc.property(partsArbitrary, chunkSizesArbitrary, (parts, chunkSizes) => {
       const bytes = Buffer.concat(parts);
 
-      expect(decodeChunks(splitIntoChunks(bytes, chunkLengths))).toEqual(decodeChunks([bytes]));
+      expect(decodeChunks(splitBySizes(bytes, chunkSizes))).toEqual(decodeChunks([bytes]));
     }),
     PROPERTY_OPTIONS,
   );

@@ -93,9 +93,11 @@ export async function createAppRuntime(services: DeviceServices): Promise<AppRun
     void sensorManager.start();
     const stopCorrections = corrections.start();
     const stopFeedback = startRunFeedback(services, runStore);
-    // The user may have changed the permission in the system settings.
     const stopLifecycle = services.appLifecycle.subscribe((state) => {
+      // The user may have changed the permission in the system settings.
       if (state === "active") void phoneGps.refreshStatus();
+      // Android pauses timers in the background, including the one that ends a scan.
+      else sensorManager.finishScan();
     });
     return () => {
       recorder.reset();

@@ -132,6 +132,8 @@ describe("Backup and restore", () => {
   });
 
   test("shows the restored runs on screen", async () => {
+    // An install with a vehicle keeps its own language instead of taking the backup's.
+    await app.addVehicle();
     await app.launch("/backup");
     await chooseFile(BACKUP_BYTES);
 

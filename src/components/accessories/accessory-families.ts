@@ -3,7 +3,7 @@ import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
 import Lock from "lucide-react-native/icons/lock";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { SENSOR_ICONS } from "@/components/sensors/sensor-icons";
-import type { en } from "@/i18n/locales/en";
+import type en from "@/i18n/locales/en.json";
 
 type AccessoryTexts = (typeof en)["accessories"];
 

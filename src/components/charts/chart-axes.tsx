@@ -3,6 +3,7 @@ import { G, Line, Text as SvgText } from "react-native-svg";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useColors } from "@/theme/theme-scope";
 import { FONT_FAMILIES, FONT_SIZES, type ColorToken } from "@/theme/tokens";
+import { arrangeHorizontalLabels } from "./axis-labels";
 import { convertToPixel, createTicks, type Domain, type Scale } from "./chart-scale";
 
 export interface Axis {
@@ -19,8 +20,6 @@ const LABEL_GAP = 8;
 /** Moves a label's baseline so that its digits are centered on the tick. */
 const BASELINE_OFFSET = 4;
 const UNIT_OFFSET = 12;
-/** Estimated width of one character in a label. */
-const CHARACTER_WIDTH = 7;
 const LABEL_PROPS = { fontFamily: FONT_FAMILIES.regular, fontSize: FONT_SIZES.overline.size };
 
 function useTicks(axis: Axis, scale: Scale, spacing: number): { pixel: number; label: string }[] {
@@ -41,7 +40,6 @@ interface AxisProps {
   yScale: Scale;
 }
 
-/** The last label carries the unit, and moves left where it would leave the chart. */
 export function HorizontalAxis({
   axis,
   xScale,
@@ -50,23 +48,18 @@ export function HorizontalAxis({
 }: AxisProps & { chartWidth: number }): ReactNode {
   const colors = useColors();
   const ticks = useTicks(axis, xScale, X_TICK_SPACING);
-  return ticks.map(({ pixel, label }, index) => {
-    const isLast = index === ticks.length - 1;
-    const text = isLast && axis.unit ? `${label} ${axis.unit}` : label;
-    const x = Math.min(pixel, chartWidth - (text.length * CHARACTER_WIDTH) / 2);
-    return (
-      <SvgText
-        key={pixel}
-        {...LABEL_PROPS}
-        x={x}
-        y={yScale.pixels[0] + 18}
-        textAnchor="middle"
-        fill={colors.label}
-      >
-        {text}
-      </SvgText>
-    );
-  });
+  return arrangeHorizontalLabels(ticks, axis.unit, chartWidth).map(({ pixel, label }) => (
+    <SvgText
+      key={pixel}
+      {...LABEL_PROPS}
+      x={pixel}
+      y={yScale.pixels[0] + 18}
+      textAnchor="middle"
+      fill={colors.label}
+    >
+      {label}
+    </SvgText>
+  ));
 }
 
 /** The left axis also draws the grid. */

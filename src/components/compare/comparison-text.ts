@@ -1,12 +1,10 @@
 import type { TFunction } from "i18next";
 import type { Run } from "@/database/schema";
-import type { Formatter } from "@/i18n/formatter";
+import { MISSING_VALUE, type Formatter } from "@/i18n/formatter";
 import type { ColorToken } from "@/theme/tokens";
 import type { SpeedRange } from "@/timing/speed-range";
 import type { ComparisonEntry, RunComparison } from "./build-comparison";
 import { listComparisonNotes } from "./comparison-notes";
-
-export const MISSING_VALUE = "–";
 
 export function getRunTitle(run: Run, formatter: Formatter): string {
   return run.name ?? formatter.formatDayAndTime(run.startedAt);

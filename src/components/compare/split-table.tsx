@@ -5,11 +5,12 @@ import { joinDetails } from "@/components/runs/join-details";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useFormatter } from "@/hooks/use-formatter";
+import { MISSING_VALUE } from "@/i18n/formatter";
 import { useLayout } from "@/hooks/use-layout";
 import { getDirection, type SpeedRange } from "@/timing/speed-range";
 import type { ComparisonEntry } from "./build-comparison";
 import { listSplitRows, type SplitCell, type SplitRow } from "./comparison-splits";
-import { formatSplitRange, getRunTitle, MISSING_VALUE } from "./comparison-text";
+import { formatSplitRange, getRunTitle } from "./comparison-text";
 import { SeriesMark } from "./series-mark";
 
 /** Minimum column widths at a font scale of 1. A wider table scrolls sideways. */

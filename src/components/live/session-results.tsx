@@ -7,6 +7,7 @@ import { Figure, MetricCard, MetricRow } from "@/components/ui/metric";
 import { Text } from "@/components/ui/text";
 import type { Run } from "@/database/schema";
 import { useFormatter } from "@/hooks/use-formatter";
+import { useLayout } from "@/hooks/use-layout";
 import { useRunGroups } from "@/hooks/use-run-statistics";
 
 const EARLIER_RUN_COUNT = 3;
@@ -15,6 +16,7 @@ const EARLIER_RUN_COUNT = 3;
 export function SessionResults({ runs }: { runs: Run[] }): ReactNode {
   const { t } = useTranslation();
   const { getDuration } = useFormatter();
+  const { isCompact } = useLayout();
   const [latestRun] = runs;
   const isBest = useRunGroups().some((group) => group.bestRun?.id === latestRun.id);
   const earlierRuns = runs
@@ -40,7 +42,7 @@ export function SessionResults({ runs }: { runs: Run[] }): ReactNode {
         ) : (
           <Figure
             testID="latest-result"
-            fontSize={80}
+            fontSize={isCompact ? 52 : 80}
             quantity={getDuration(latestRun.durationMs)}
           />
         )}

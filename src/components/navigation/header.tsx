@@ -8,7 +8,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { useLayout } from "@/hooks/use-layout";
 
 /** Goes to the previous screen, or to Home when a link opened this screen directly. */
 export function navigateBack(): void {
@@ -46,17 +45,11 @@ interface HeaderProps {
 }
 
 export function Header({ title, leading, trailing }: HeaderProps): ReactNode {
-  const { isTextLarge } = useLayout();
   return (
     <View className="flex-row items-center gap-2.5 px-4 pb-2 pt-2">
       {leading}
       {typeof title === "string" ? (
-        <Text
-          variant="title"
-          role="heading"
-          numberOfLines={isTextLarge ? 2 : 1}
-          className="flex-1 text-center"
-        >
+        <Text variant="title" role="heading" numberOfLines={2} className="flex-1 text-center">
           {title}
         </Text>
       ) : (

@@ -15,7 +15,6 @@ import {
   formatSharedRange,
   formatSplitRange,
   listNoteMessages,
-  MISSING_VALUE,
 } from "@/components/compare/comparison-text";
 import { OverlayChart } from "@/components/compare/overlay-chart";
 import { SeriesMark } from "@/components/compare/series-mark";
@@ -24,6 +23,7 @@ import { joinDetails } from "@/components/runs/join-details";
 import { Icon } from "@/components/ui/icon";
 import type { RunWithTrace } from "@/database/queries/run-traces";
 import { useFormatter } from "@/hooks/use-formatter";
+import { MISSING_VALUE } from "@/i18n/formatter";
 import type { SpeedRange } from "@/timing/speed-range";
 import { CardFrame } from "./card-frame";
 import { CardText } from "./card-text";

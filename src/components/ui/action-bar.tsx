@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { useLayout } from "@/hooks/use-layout";
+import { estimateTextWidth } from "@/theme/text-width";
+import { FONT_SIZES } from "@/theme/tokens";
 import { Button, type ButtonProps } from "./button";
 
-/** Average width of a Latin character in a button label; a CJK character counts as two. */
-const CHARACTER_WIDTH = 8;
 /** Padding, icon and gaps of one button. */
 const BUTTON_OVERHEAD = 56;
-const FIRST_CJK_CODE_POINT = 0x2e80;
 
 interface ActionBarProps {
   leading: ButtonProps;
@@ -14,18 +13,12 @@ interface ActionBarProps {
   trailing: ButtonProps;
 }
 
-function estimateButtonWidth(label: string, fontScale: number): number {
-  const wideCharacters = [...label].filter(
-    (character) => character.charCodeAt(0) >= FIRST_CJK_CODE_POINT,
-  );
-  return BUTTON_OVERHEAD + (label.length + wideCharacters.length) * CHARACTER_WIDTH * fontScale;
-}
-
 /** A footer with the primary action between two others, which drop their labels when too wide. */
 export function ActionBar({ leading, primary, trailing }: ActionBarProps): ReactNode {
   const { contentWidth, fontScale } = useLayout();
   const requiredWidth = [leading, primary, trailing].reduce(
-    (width, { label }) => width + estimateButtonWidth(label, fontScale),
+    (width, { label }) =>
+      width + BUTTON_OVERHEAD + estimateTextWidth(label, FONT_SIZES.row.size * fontScale),
     0,
   );
   const isLabelHidden = requiredWidth > contentWidth;

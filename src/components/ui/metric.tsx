@@ -2,12 +2,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLayout } from "@/hooks/use-layout";
-import type { Quantity } from "@/i18n/formatter";
+import { MISSING_VALUE, type Quantity } from "@/i18n/formatter";
 import type { ColorToken } from "@/theme/tokens";
 import { Card } from "./card";
 import { Text } from "./text";
 
-const MISSING_VALUE = "–";
 /** Equal widths, and two to a line in a row that wraps. */
 const COLUMN_CLASSES = "shrink grow basis-2/5";
 
@@ -87,6 +86,7 @@ export function Figure({
       <Text
         testID={testID}
         variant="figure"
+        weight={quantity ? "bold" : "regular"}
         tone={quantity ? tone : "label"}
         isTabular
         style={{ fontSize, lineHeight: Math.round(fontSize * 1.16) }}

@@ -99,7 +99,7 @@ const runSchema = rangeSchema
     sampleCount: z.int(),
     sampleRateHz: z.number().min(0),
     isAccelerometerUsed: z.boolean(),
-    sparkline: z.array(z.number()),
+    sparkline: z.array(z.number()).min(2),
   })
   .refine((run) => (run.status === "aborted") === (run.abortReason !== null), {
     path: ["abortReason"],
