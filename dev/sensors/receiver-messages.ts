@@ -1,5 +1,5 @@
 import { strToU8 } from "fflate";
-import { computeNmeaChecksum, MPS_PER_KNOT } from "@/protocols/nmea-sentences";
+import { MPS_PER_KNOT } from "@/protocols/nmea-sentences";
 import {
   computeUbxChecksum,
   UBX_HEADER_LENGTH,
@@ -31,8 +31,8 @@ const VERTICAL_TO_HORIZONTAL_ERROR_RATIO = 1.6;
 
 /** Adds "$", the checksum and CR LF to the comma-separated fields in `body`. */
 export function formatSentence(body: string): string {
-  const checksum = computeNmeaChecksum(body).toString(16).toUpperCase().padStart(2, "0");
-  return `$${body}*${checksum}\r\n`;
+  const checksum = strToU8(body, true).reduce((sum, byte) => sum ^ byte, 0);
+  return `$${body}*${checksum.toString(16).toUpperCase().padStart(2, "0")}\r\n`;
 }
 
 function formatTime({ epochMs }: ReceiverEpoch): string {

@@ -71,3 +71,25 @@ test("Live run", async ({ app }) => {
   await expect(getText(t("live.savedAsAborted"))).toBeVisible();
   await capture("live-aborted");
 });
+
+test("Live run that cannot be saved", async ({ app }) => {
+  await app.loadSampleData();
+  await app.page.evaluate(async () => {
+    const database = await splitlineDev.services.openDatabase();
+    await database.run(
+      "CREATE TEMP TRIGGER fault BEFORE INSERT ON runs BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END",
+    );
+  });
+  await app.startFirstRun();
+  await expect(app.getText(app.t("live.saveFailedTitle"))).toBeVisible();
+  await app.capture("live-save-failed");
+});
+
+test("database that cannot be opened", async ({ app }) => {
+  await app.page.evaluate(() => {
+    splitlineDev.services.openDatabase = () => Promise.reject(new Error("disk I/O error"));
+    splitlineDev.relaunchApp();
+  });
+  await expect(app.getText(app.t("errors.startupFailed"))).toBeVisible();
+  await app.capture("startup-failed");
+});

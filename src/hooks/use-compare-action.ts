@@ -4,10 +4,8 @@ import GitCompareArrows from "lucide-react-native/icons/git-compare-arrows";
 import { useTranslation } from "react-i18next";
 import type { ButtonProps } from "@/components/ui/button";
 import type { Run } from "@/database/schema";
-import { useComparison } from "./use-comparison";
+import { MIN_COMPARED_RUN_COUNT, useComparison } from "./use-comparison";
 import { useToast } from "./use-toast";
-
-export const MIN_COMPARED_RUN_COUNT = 2;
 
 /** Compare is in the drawer, which is already on the stack below this screen. */
 export function openComparison(): void {

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { MAX_COMPARED_RUN_COUNT } from "@/store/compare-store";
+import { MAX_COMPARED_RUN_COUNT, MIN_COMPARED_RUN_COUNT } from "@/store/compare-store";
 import { useAppRuntime } from "./use-app-runtime";
 import { useToast } from "./use-toast";
 
-export { MAX_COMPARED_RUN_COUNT };
+export { MAX_COMPARED_RUN_COUNT, MIN_COMPARED_RUN_COUNT };
 
 interface Comparison {
   /** The first run is the baseline. A deleted run leaves the list by itself. */

@@ -46,13 +46,6 @@ export interface GstSentence {
   verticalAccuracyCm?: number;
 }
 
-/** Returns the XOR of the characters between "$" and "*". */
-export function computeNmeaChecksum(body: string): number {
-  let checksum = 0;
-  for (let index = body.length - 1; index >= 0; index--) checksum ^= body.charCodeAt(index);
-  return checksum;
-}
-
 /** An empty field is missing, not 0. */
 function parseNumber(field: string | undefined): number | undefined {
   const value = field ? +field : NaN;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+export const MIN_COMPARED_RUN_COUNT = 2;
 export const MAX_COMPARED_RUN_COUNT = 4;
 
 /** The runs marked for comparison. The first is the baseline. */

@@ -8,7 +8,11 @@ import { openWithRuns } from "@/components/runs/run-routes";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Dialog } from "@/components/ui/dialog";
 import type { Run } from "@/database/schema";
-import { MAX_COMPARED_RUN_COUNT, useComparison } from "@/hooks/use-comparison";
+import {
+  MAX_COMPARED_RUN_COUNT,
+  MIN_COMPARED_RUN_COUNT,
+  useComparison,
+} from "@/hooks/use-comparison";
 import { useDeleteRuns, type RunSelection } from "@/hooks/use-results-selection";
 import { useToast } from "@/hooks/use-toast";
 
@@ -28,7 +32,7 @@ export function SelectionActions({ selection, loadedRuns }: SelectionActionsProp
   const isDisabled = count === 0;
 
   function compareRuns(): void {
-    if (count < 2 || count > MAX_COMPARED_RUN_COUNT) {
+    if (count < MIN_COMPARED_RUN_COUNT || count > MAX_COMPARED_RUN_COUNT) {
       showToast({ message: t("results.selection.compareCount", { max: MAX_COMPARED_RUN_COUNT }) });
     } else if (loadedRuns.some((run) => run.status === "aborted" && selection.runIds.has(run.id))) {
       showToast({ message: t("results.selection.compareAborted") });
