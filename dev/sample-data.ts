@@ -1,5 +1,6 @@
 import type { Database } from "@/database/client";
 import { insertRunRecord } from "@/database/queries/run-records";
+import { getSettings } from "@/database/queries/settings";
 import { insertActiveVehicle } from "@/database/queries/vehicles";
 import type { Vehicle } from "@/database/schema";
 import { createRunRecord } from "@/services/create-run-record";
@@ -11,8 +12,15 @@ import { OBD_PROFILE } from "./simulator/obd-sensor";
 import { createDriveForRange } from "./simulator/range-drive";
 import { sampleAccelerometer, sampleDrive, type SensorProfile } from "./simulator/sample-drive";
 
+const RANGE_SPEEDS = {
+  standard: { kmh: [0, 100], mph: [0, 60] },
+  long: { kmh: [0, 200], mph: [0, 120] },
+  rolling: { kmh: [80, 120], mph: [50, 70] },
+  braking: { kmh: [100, 0], mph: [60, 0] },
+};
+
 interface SampleRun {
-  speedsKmh: [from: number, to: number];
+  rangeName: keyof typeof RANGE_SPEEDS;
   source: SourceKind;
   ageHours: number;
   powerWPerKg: number;
@@ -39,36 +47,37 @@ const SAMPLE_VEHICLES: SampleVehicle[] = [
   {
     name: "Daily", year: 2019, make: "Mazda", model: "MX-5", massKg: 1060,
     runs: [
-      { speedsKmh: [0, 100], source: "internal", ageHours: 290, powerWPerKg: 85 },
-      { speedsKmh: [100, 0], source: "gnss", ageHours: 121, powerWPerKg: 85 },
-      { speedsKmh: [0, 100], source: "gnss", ageHours: 120, powerWPerKg: 85 },
+      { rangeName: "standard", source: "internal", ageHours: 290, powerWPerKg: 85 },
+      { rangeName: "braking", source: "gnss", ageHours: 121, powerWPerKg: 85 },
+      { rangeName: "standard", source: "gnss", ageHours: 120, powerWPerKg: 85 },
     ],
   },
   {
     name: "Track car", year: 2023, make: "Toyota", model: "GR Supra", massKg: 1520,
     runs: [
-      { speedsKmh: [0, 100], source: "obd", ageHours: 720, powerWPerKg: 92, name: "Stock" },
-      { speedsKmh: [0, 100], source: "internal", ageHours: 340, powerWPerKg: 105, accuracyCm: 820 },
-      { speedsKmh: [0, 100], source: "internal", ageHours: 170, powerWPerKg: 110 },
-      { speedsKmh: [0, 200], source: "gnss", ageHours: 26, powerWPerKg: 165 },
-      { speedsKmh: [0, 100], source: "rtk", ageHours: 25, powerWPerKg: 175, name: "Stage 1" },
-      { speedsKmh: [80, 120], source: "obd", ageHours: 0.9, powerWPerKg: 150 },
-      { speedsKmh: [0, 100], source: "obd", ageHours: 0.7, powerWPerKg: 150, disconnectMs: 5000 },
-      { speedsKmh: [0, 100], source: "obd", ageHours: 0.6, powerWPerKg: 150, disconnectMs: 6000 },
-      { speedsKmh: [100, 0], source: "rtk", ageHours: 0.4, powerWPerKg: 150 },
-      { speedsKmh: [0, 100], source: "rtk", ageHours: 0.2, powerWPerKg: 125, name: "New intake", note: "Dry track, 14 °C, half a tank." },
+      { rangeName: "standard", source: "obd", ageHours: 720, powerWPerKg: 92, name: "Stock" },
+      { rangeName: "standard", source: "internal", ageHours: 340, powerWPerKg: 105, accuracyCm: 820 },
+      { rangeName: "standard", source: "internal", ageHours: 170, powerWPerKg: 110 },
+      { rangeName: "long", source: "gnss", ageHours: 26, powerWPerKg: 165 },
+      { rangeName: "standard", source: "rtk", ageHours: 25, powerWPerKg: 175, name: "Stage 1" },
+      { rangeName: "rolling", source: "obd", ageHours: 0.9, powerWPerKg: 150 },
+      { rangeName: "standard", source: "obd", ageHours: 0.7, powerWPerKg: 150, disconnectMs: 5000 },
+      { rangeName: "standard", source: "obd", ageHours: 0.6, powerWPerKg: 150, disconnectMs: 6000 },
+      { rangeName: "braking", source: "rtk", ageHours: 0.4, powerWPerKg: 150 },
+      { rangeName: "standard", source: "rtk", ageHours: 0.2, powerWPerKg: 125, name: "New intake", note: "Dry track, 14 °C, half a tank." },
     ],
   },
 ];
 
 const MS_PER_HOUR = 3_600_000;
 
-/** Adds two vehicles with runs that the real engine timed from simulated drives. */
+/** Adds two vehicles with simulated runs in the current unit, timed by the real engine. */
 export async function insertSampleData(
   database: Database,
   createId: () => string,
   nowMs: number,
 ): Promise<void> {
+  const { unit } = await getSettings(database);
   let seed = 0;
   for (const { runs, ...details } of SAMPLE_VEHICLES) {
     const vehicleId = createId();
@@ -82,7 +91,7 @@ export async function insertSampleData(
     });
 
     for (const {
-      speedsKmh,
+      rangeName,
       source,
       ageHours,
       powerWPerKg,
@@ -92,7 +101,8 @@ export async function insertSampleData(
       accuracyCm,
     } of runs) {
       seed += 1;
-      const range = { fromSpeed: speedsKmh[0], toSpeed: speedsKmh[1], unit: "kmh" } as const;
+      const [fromSpeed, toSpeed] = RANGE_SPEEDS[rangeName][unit];
+      const range = { fromSpeed, toSpeed, unit };
       const config = { ...DEFAULT_TIMING_SETTINGS, range, source };
       const fullDrive = createDriveForRange(range, { seed, performance: { powerWPerKg } });
       const drive = { ...fullDrive, durationMs: disconnectMs ?? fullDrive.durationMs };
