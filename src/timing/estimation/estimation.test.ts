@@ -58,13 +58,27 @@ test("estimates the noise regardless of the acceleration", () => {
 test("smoothing moves a crossing by at most two sample intervals", () => {
   const smoothed = createSamples([90, 92, 94, 96, 98, 99, 101], 100);
 
-  expect(refineCrossingMs(createSamples([99, 101], 100), smoothed, 100 / 3.6)).toBeCloseTo(250);
+  expect(refineCrossingMs(createSamples([99, 101], 100), 1, smoothed, 100 / 3.6)).toBeCloseTo(250);
+});
+
+test("smoothing refines a later raw crossing when noise made the first one", () => {
+  const samples = createSamples([99.5, 100.1, 99.7, 99.8, 99.8, 99.9, 100.3, 101], 40);
+  const smoothed = createSamples([99.6, 99.7, 99.8, 99.8, 99.8, 99.9, 100.1, 101], 40);
+
+  expect(refineCrossingMs(samples, 1, smoothed, 100 / 3.6)).toBeCloseTo(220);
+});
+
+test("smoothing ignores a raw crossing more than 500 ms from the detected one", () => {
+  const samples = createSamples([99, 101, 99, 99, 99, 99, 99, 99, 101], 100);
+  const smoothed = createSamples([99, 99, 99, 99, 99, 99, 99, 99, 101], 100);
+
+  expect(refineCrossingMs(samples, 1, smoothed, 100 / 3.6)).toBeCloseTo(250);
 });
 
 test("smoothing keeps a crossing that only the raw samples made", () => {
   const smoothed = createSamples([98, 99, 98], 100);
 
-  expect(refineCrossingMs(createSamples([99, 101], 100), smoothed, 100 / 3.6)).toBeCloseTo(50);
+  expect(refineCrossingMs(createSamples([99, 101], 100), 1, smoothed, 100 / 3.6)).toBeCloseTo(50);
 });
 
 test.each([

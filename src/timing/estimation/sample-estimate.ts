@@ -34,7 +34,7 @@ export function estimateFromSamples(run: DetectedRun, config: RunConfig): RunEst
   const smoothed = smoothPoints(moving, config, noiseMps);
 
   function getCrossingMs(index: number, speedMps: number): number {
-    return refineCrossingMs(samples.slice(index - 1, index + 1), smoothed, speedMps);
+    return refineCrossingMs(samples, index, smoothed, speedMps);
   }
 
   const first = { timeMs: launchMs ?? getCrossingMs(startIndex, fromMps), speedMps: fromMps };

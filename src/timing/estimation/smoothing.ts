@@ -3,7 +3,7 @@ import type { SpeedPoint } from "../numerics/speed-line";
 import type { RunConfig } from "../types";
 
 /** OBD gets wider windows because its whole km/h steps are coarser than GNSS noise. */
-const HALF_WIDTHS_MS_PER_LEVEL = { gnss: [70, 125, 230], obd: [100, 180, 320] };
+const HALF_WIDTHS_MS_PER_LEVEL = { gnss: [90, 170, 350], obd: [130, 240, 480] };
 
 export interface SmoothedPoint extends SpeedPoint {
   /** Standard deviation of `speedMps`. */

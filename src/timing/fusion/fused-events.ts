@@ -1,5 +1,5 @@
-import { least, median, sum } from "d3-array";
-import { listCrossingTimesMs } from "../estimation/crossing";
+import { median, sum } from "d3-array";
+import { findNearestMs, listCrossingTimesMs } from "../estimation/crossing";
 import { fitLaunchRampMs } from "../estimation/launch-ramp";
 import { convertToTimeSigmaMs } from "../estimation/uncertainty";
 import { extrapolateToZeroMs } from "../estimation/zero-speed";
@@ -31,12 +31,10 @@ function findNearestCrossingMs(
   sign: number,
   expectedMs: number,
 ): number | undefined {
-  const getShiftMs = (timeMs: number): number => Math.abs(timeMs - expectedMs);
-  const timesMs = listCrossingTimesMs(points, speedMps, sign);
-  return least(
-    timesMs.filter((timeMs) => getShiftMs(timeMs) <= MAX_EVENT_SHIFT_MS),
-    getShiftMs,
+  const timesMs = listCrossingTimesMs(points, speedMps, sign).filter(
+    (timeMs) => Math.abs(timeMs - expectedMs) <= MAX_EVENT_SHIFT_MS,
   );
+  return findNearestMs(timesMs, expectedMs);
 }
 
 /**

@@ -6,6 +6,8 @@ const PER_COEFFICIENT = { variance: 0.6, freedom: 0.8 };
 const MIN_FREEDOM = 0.5;
 /** The share of the residual variance beyond the noise that counts as bias at the origin. */
 const BIAS_SHARE = 0.5;
+/** The fits share their noise, so the blend favors the best more than inverse variance (1) would. */
+const SELECTIVITY = 3;
 
 interface AdaptiveOptions {
   degree: 1 | 2;
@@ -44,7 +46,7 @@ export function fitAdaptively(
     const fit = fitPolynomial(points, degree, originMs, halfWidthMs);
     if (!fit) continue;
     const meanSquaredError = getMeanSquaredError(fit, degree, noiseMps);
-    const weight = 1 / meanSquaredError ** 2;
+    const weight = 1 / meanSquaredError ** SELECTIVITY;
     sums.weight += weight;
     sums.speed += weight * fit.speedMps;
     sums.slope += weight * fit.slopeMps2;
