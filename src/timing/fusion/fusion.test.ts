@@ -75,6 +75,18 @@ test("reports that the accelerometer was used", () => {
   expect(runTrial(LAUNCH, 1).run.isAccelerometerUsed).toBe(true);
 });
 
+test("uses the accelerometer on a road that undulates by 0.05 g", () => {
+  const addUndulation = (samples: AccelerometerSample[]): AccelerometerSample[] =>
+    samples.map(({ timeMs, xMps2, yMps2, zMps2 }) => {
+      const gain = 1 + 0.05 * Math.sin((2 * Math.PI * timeMs) / 1500);
+      return { timeMs, xMps2: gain * xMps2, yMps2: gain * yMps2, zMps2: gain * zMps2 };
+    });
+
+  const { run } = runTrial(LAUNCH, 1, { transformSamples: addUndulation });
+
+  expect(run.isAccelerometerUsed).toBe(true);
+});
+
 test("stores the GPS fixes as the run's samples", () => {
   const { run, gpsOnlyRun } = runTrial(LAUNCH, 1);
 
