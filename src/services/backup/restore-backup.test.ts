@@ -1,10 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { Database } from "@/database/client";
-import {
-  createRangePreset,
-  insertActivePreset,
-  listRangePresets,
-} from "@/database/queries/range-presets";
+import { activateRange, listRangePresets } from "@/database/queries/range-presets";
 import { getRunRecord } from "@/database/queries/run-records";
 import { getSettings, updateSettings } from "@/database/queries/settings";
 import { runs, vehicles } from "@/database/schema";
@@ -46,8 +42,7 @@ async function dumpTables(database: Database): Promise<string[]> {
 }
 
 async function addPreset(database: Database, toSpeed: number): Promise<void> {
-  const preset = createRangePreset(`preset-${toSpeed}`, { fromSpeed: 0, toSpeed, unit: "mph" });
-  await insertActivePreset(database, preset);
+  await activateRange(database, { fromSpeed: 0, toSpeed, unit: "kmh" }, `preset-${toSpeed}`);
 }
 
 /** Returns a database with its own presets and settings, and its backup. */
