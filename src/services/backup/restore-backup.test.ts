@@ -42,7 +42,7 @@ async function dumpTables(database: Database): Promise<string[]> {
 }
 
 async function addPreset(database: Database, toSpeed: number): Promise<void> {
-  await activateRange(database, { fromSpeed: 0, toSpeed, unit: "kmh" }, `preset-${toSpeed}`);
+  await activateRange(database, { fromSpeed: 0, toSpeed, unit: "mph" }, `preset-${toSpeed}`);
 }
 
 /** Returns a database with its own presets and settings, and its backup. */
