@@ -53,6 +53,11 @@ const TIME_RESOLUTION_MS = 10;
 const MINUS_SIGN = "\u2212";
 const NO_BREAK_SPACE = "\u00A0";
 
+/** Subtract rounded times, so that a delta equals the difference of the times on screen. */
+export function roundDurationMs(durationMs: number): number {
+  return Math.round(durationMs / TIME_RESOLUTION_MS) * TIME_RESOLUTION_MS;
+}
+
 /** Rounds up to the displayed resolution, so that an interval is never understated or zero. */
 export function roundUpUncertaintyMs(uncertaintyMs: number): number {
   return Math.max(1, Math.ceil(uncertaintyMs / TIME_RESOLUTION_MS)) * TIME_RESOLUTION_MS;
@@ -115,7 +120,7 @@ export function createFormatter({ locale, unit, t, getEpochMs }: FormatterOption
       t("common.dayAndTime", { day: formatDay(isoDate), time: formatTime(isoDate) }),
     formatFullDate: (isoDate) => fullDateFormat.format(new Date(isoDate)),
     getDuration: (durationMs) => ({
-      value: formatNumber(Math.round(durationMs / 10) / 100, 2),
+      value: formatNumber(roundDurationMs(durationMs) / 1000, 2),
       unit: t("units.seconds"),
     }),
     getDurationDelta: (deltaMs) => ({

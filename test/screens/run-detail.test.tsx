@@ -114,6 +114,16 @@ describe("result", () => {
     expect(screen.getByText("+0.25 s vs best")).toBeVisible();
   });
 
+  test("shows the difference to the best run as the difference of the displayed times", async () => {
+    const app = await createAppWithRun();
+    // 5556 ms and 5514 ms are 42 ms apart, and are shown as 5.56 s and 5.51 s.
+    await app.addRun({ vehicleId: app.vehicle.id, durationMs: 5514 });
+
+    await app.openRun();
+
+    expect(screen.getByText("+0.05 s vs best")).toBeVisible();
+  });
+
   test("shows the distance and MFDD of a braking run", async () => {
     await openRun(BRAKING_RUN);
 

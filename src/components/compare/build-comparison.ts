@@ -1,4 +1,5 @@
 import type { RunWithTrace } from "@/database/queries/run-traces";
+import { roundDurationMs } from "@/i18n/formatter";
 import { getSharedRange, isDifferenceWithinUncertainty } from "@/timing/analysis/comparison";
 import { getTimeAtSpeedMs } from "@/timing/analysis/time-at-speed";
 import { isSameRange, type SpeedRange } from "@/timing/speed-range";
@@ -10,8 +11,6 @@ import {
   type SeriesStyle,
   type StyleSlots,
 } from "./series-styles";
-
-const DISPLAY_RESOLUTION_MS = 10;
 
 export interface Segment {
   /** Rounded as it is displayed, so a delta equals the difference of the times on screen. */
@@ -57,7 +56,7 @@ export function measureSegment(run: RunWithTrace, range: SpeedRange): Segment | 
   const [startMs, endMs] = getCrossingTimesMs(run, range);
   if (startMs === null || endMs === null) return null;
   return {
-    durationMs: Math.round((endMs - startMs) / DISPLAY_RESOLUTION_MS) * DISPLAY_RESOLUTION_MS,
+    durationMs: roundDurationMs(endMs - startMs),
     distanceM: getDistanceM(run.trace, startMs, endMs),
   };
 }

@@ -12,6 +12,7 @@ import { useFormatter } from "@/hooks/use-formatter";
 import { useLayout } from "@/hooks/use-layout";
 import { useBestRun } from "@/hooks/use-run-detail";
 import { useVehicle } from "@/hooks/use-vehicles";
+import { roundDurationMs } from "@/i18n/formatter";
 import { UncertaintyButton } from "./uncertainty-button";
 
 const PAIRED_FIGURE_SIZES = { regular: 48, compact: 38 };
@@ -23,7 +24,8 @@ function StatusBadge({ run }: { run: Run }): ReactNode {
   if (run.status === "aborted") return <Badge label={t("run.aborted")} tone="destructive" />;
   if (!bestRun) return null;
   if (bestRun.id === run.id) return <Badge label={t("run.best")} tone="warning" icon={Trophy} />;
-  const delta = formatQuantity(getDurationDelta(run.durationMs - bestRun.durationMs));
+  const deltaMs = roundDurationMs(run.durationMs) - roundDurationMs(bestRun.durationMs);
+  const delta = formatQuantity(getDurationDelta(deltaMs));
   return <Badge label={t("runDetail.deltaToBest", { delta })} />;
 }
 
