@@ -1,14 +1,12 @@
-import { act, fireEvent, screen, within } from "expo-router/testing-library";
-import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { fireEvent, screen, within } from "expo-router/testing-library";
 import { LineChart } from "@/components/charts/line-chart";
 import { insertRunRecord } from "@/database/queries/run-records";
 import { createRunRecord } from "@/services/create-run-record";
 import { replaySamples } from "@/timing/replay-samples";
 import { DEFAULT_TIMING_SETTINGS } from "@/timing/timing-settings";
+import { dragCursor } from "../support/drag-cursor";
 import {
   createTestApp,
-  flushUpdates,
   pressButton,
   pressDialogButton,
   pressElement,
@@ -53,18 +51,6 @@ async function typeCursorSpeed(name: string, speed: string) {
   await pressElement(getCursor(name));
   await typeText("Speed", speed);
   await pressDialogButton("Done");
-}
-
-async function dragCursor(fromPixel: number, toPixel: number) {
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId("cursor-pan"), [
-      { state: State.BEGAN, x: fromPixel },
-      { state: State.ACTIVE, x: fromPixel },
-      { state: State.ACTIVE, x: toPixel },
-      { state: State.END, x: toPixel },
-    ]),
-  );
-  await flushUpdates();
 }
 
 test("check 6: cursors at 40 and 80 km/h read 2.22 s and 0.51 g", async () => {

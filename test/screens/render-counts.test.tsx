@@ -1,9 +1,8 @@
-import { act, screen } from "expo-router/testing-library";
-import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { screen } from "expo-router/testing-library";
 import type { ReactTestInstance } from "react-test-renderer";
 import { ACCELERATION_FEED } from "../../dev/scenarios";
-import { advanceTime, createTestApp, flushUpdates, pressButton } from "../support/render-app";
+import { dragCursor } from "../support/drag-cursor";
+import { advanceTime, createTestApp, pressButton } from "../support/render-app";
 import { createSensorTestApp } from "../support/sensor-app";
 
 const EPOCH_INTERVAL_MS = 40;
@@ -49,18 +48,6 @@ async function countRendersDuringRun(epochCount: number) {
   return countRenders(epochCount, () => advanceTime(EPOCH_INTERVAL_MS));
 }
 
-async function dragFirstCursor(fromPixel: number, toPixel: number) {
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId("cursor-pan"), [
-      { state: State.BEGAN, x: fromPixel },
-      { state: State.ACTIVE, x: fromPixel },
-      { state: State.ACTIVE, x: toPixel },
-      { state: State.END, x: toPixel },
-    ]),
-  );
-  await flushUpdates();
-}
-
 test("a 25 Hz run renders only the readouts and the trace", async () => {
   const renderCounts = await countRendersDuringRun(2 * EPOCHS_PER_SECOND);
 
@@ -85,7 +72,7 @@ test("a cursor drag renders only the readouts", async () => {
   await pressButton("Cursors");
 
   const renderCounts = await countRenders(5, (index) =>
-    dragFirstCursor(38 + 20 * index, 58 + 20 * index),
+    dragCursor(38 + 20 * index, 58 + 20 * index),
   );
 
   expect(renderCounts).toEqual({ CursorReadout: 5, CursorStepper: 5 });
